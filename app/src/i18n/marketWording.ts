@@ -1,0 +1,41 @@
+import type { AlarmDraft, Market } from '../engine/alarm';
+import { joinFacts, type Words } from './words';
+
+/** "BTC/USD", or for an option "BTC 26 Mar 2027 80,000 Call". */
+export function marketTitle(words: Words, market: Market): string {
+  const { pairBase, pairQuote, expiry, strike, optionSide } = market;
+  const day = expiry === null ? '' : ` ${words.expiry(expiry)}`;
+  if (strike === null || optionSide === null) return `${pairBase}/${pairQuote}${day}`;
+  return `${pairBase}${day} ${words.number(strike)} ${words.t(`market.${optionSide}`)}`;
+}
+
+/** What the title leaves unsaid about the price. Empty for a spot market. */
+export function marketDetail({ t }: Words, market: Market): string {
+  const { symbol, pairQuote, priceUnit } = market;
+  switch (market.marketKind) {
+    case 'spot':
+      return '';
+    case 'bullion':
+      return t('market.perOunce');
+    case 'option':
+      return t('market.markPrice', { unit: priceUnit });
+    case 'future': {
+      const settlement = /:([^-]+)/.exec(symbol)?.[1] ?? pairQuote;
+      return joinFacts(
+        t(market.expiry === null ? 'market.perpetual' : 'market.future'),
+        priceUnit !== pairQuote && t('market.pricedIn', { unit: priceUnit }),
+        settlement !== pairQuote && t('market.settledIn', { unit: settlement }),
+      );
+    }
+  }
+}
+
+export function alarmSubtitle(words: Words, alarm: AlarmDraft): string {
+  return joinFacts(alarm.exchangeName, marketDetail(words, alarm), alarm.note);
+}
+
+/** "±5%" or "±40 USD". */
+export function describeThreshold(words: Words, alarm: AlarmDraft): string {
+  const unit = alarm.changeMode === 'percent' ? '%' : ` ${alarm.priceUnit}`;
+  return `±${words.number(alarm.changeThreshold ?? 0)}${unit}`;
+}

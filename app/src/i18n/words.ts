@@ -1,0 +1,133 @@
+import { createInstance, type TFunction } from 'i18next';
+
+import { decimalPlaces, formatNumber, roundComputed, type DecimalMark } from '../engine/numbers';
+import { LANGUAGES, type Language } from './languages';
+
+export const i18n = createInstance();
+void i18n.init({
+  resources: LANGUAGES,
+  lng: 'en',
+  fallbackLng: 'en',
+  initAsync: false,
+  // Every result is shown as plain text, so there is nothing to escape.
+  interpolation: { escapeValue: false },
+});
+
+export const SECONDS_IN = { s: 1, min: 60, h: 3600, d: 86_400 } as const;
+
+/** Above this, as in yen or won, cents are noise. */
+const LARGEST_PRICE_WITH_CENTS = 1_000_000;
+
+/** Strings, numbers and times in one language. Needs no React, so notifications use it too. */
+export class Words {
+  readonly t: TFunction;
+  readonly decimalMark: DecimalMark;
+  private readonly expiries = new Map<number, string>();
+
+  constructor(
+    readonly language: Language,
+    private readonly locale: string,
+  ) {
+    this.t = i18n.getFixedT(language);
+    this.decimalMark = (1.5).toLocaleString(locale).includes(',') ? ',' : '.';
+  }
+
+  number(value: number, minDecimals = 0): string {
+    return formatNumber(value, this.decimalMark, minDecimals);
+  }
+
+  computed(value: number): string {
+    return this.number(roundComputed(value));
+  }
+
+  /** A live price, padded like the one before it so that the digits stay in place. */
+  price(value: number, previous: number | null = null): string {
+    const cents = value < LARGEST_PRICE_WITH_CENTS ? 2 : 0;
+    return this.number(value, Math.max(cents, decimalPlaces(previous ?? 0)));
+  }
+
+  percent(value: number): string {
+    return `${this.number(Number(Math.abs(value).toFixed(2)), 2)}%`;
+  }
+
+  signedPercent(value: number): string {
+    return signOf(value) + this.percent(value);
+  }
+
+  duration(seconds: number): string {
+    const whole = Math.round(seconds);
+    const parts = [
+      ['h', Math.floor(whole / 3600)],
+      ['min', Math.floor(whole / 60) % 60],
+      ['s', whole % 60],
+    ] as const;
+    return parts
+      .filter(([unit, value]) => value > 0 || (whole === 0 && unit === 's'))
+      .map(([unit, value]): string => this.t(`duration.${unit}`, { value }))
+      .reduce((larger, smaller) => this.t('duration.sum', { larger, smaller }));
+  }
+
+  ago(ms: number): string {
+    const seconds = Math.max(0, ms / 1000);
+    const unit = (['d', 'h', 'min'] as const).find((each) => seconds >= SECONDS_IN[each]) ?? 's';
+    const duration = this.t(`duration.${unit}`, { value: Math.floor(seconds / SECONDS_IN[unit]) });
+    return this.t('time.ago', { duration });
+  }
+
+  time(at: number, withSeconds = false): string {
+    const second = withSeconds ? '2-digit' : undefined;
+    const options = { hour: '2-digit', minute: '2-digit', second } as const;
+    return withCommonSpaces(new Date(at).toLocaleTimeString(this.locale, options));
+  }
+
+  dayAndTime(at: number, now: number): string {
+    const date = new Date(at);
+    const time = this.time(at);
+    if (date.toDateString() === new Date(now).toDateString()) return this.t('time.today', { time });
+    return `${this.date(at, {})} ${time}`;
+  }
+
+  /** Contracts are named after their day in UTC. Cached: thousands of options share a few days. */
+  expiry(at: number): string {
+    const text = this.expiries.get(at) ?? this.date(at, { year: 'numeric', timeZone: 'UTC' });
+    this.expiries.set(at, text);
+    return text;
+  }
+
+  private date(at: number, options: Intl.DateTimeFormatOptions): string {
+    // Traders write the day first in English too.
+    const locale = this.language === 'en' ? 'en-GB' : this.language;
+    const dayAndMonth = { day: 'numeric', month: 'short' } as const;
+    return withCommonSpaces(
+      new Date(at).toLocaleDateString(locale, { ...dayAndMonth, ...options }),
+    );
+  }
+}
+
+export function signOf(value: number): string {
+  if (value === 0) return '';
+  return value > 0 ? '+' : '−';
+}
+
+export function joinFacts(...facts: (string | null | false)[]): string {
+  return facts.filter(Boolean).join(' · ');
+}
+
+/** IBM Plex Mono and Sans JP have no narrow no-break space. */
+const withCommonSpaces = (text: string): string => text.replace(/\u202f/g, '\u00a0');
+
+const languageOf = (tag: string): string => tag.split('-')[0]!.toLowerCase();
+const isLanguage = (code: string): code is Language => code in LANGUAGES;
+
+const made = new Map<string, Words>();
+
+/** Numbers and times follow the phone's region, as its keypad does, unless the language differs. */
+export function wordsFor(setting: string, systemLocales: readonly string[]): Words {
+  const language = [setting, ...systemLocales.map(languageOf)].find(isLanguage) ?? 'en';
+  const fits = (tag: string): boolean => setting !== language || languageOf(tag) === language;
+  const locale = systemLocales.find(fits) ?? language;
+  const key = `${language} ${locale}`;
+  const words = made.get(key) ?? new Words(language, locale);
+  made.set(key, words);
+  return words;
+}

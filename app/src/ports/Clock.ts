@@ -1,0 +1,9 @@
+export interface Clock {
+  /** The phone's clock, in whole milliseconds. The user can set it. */
+  now(): number;
+  /** Milliseconds on a clock that nobody sets, to tell a changed clock from passing time. */
+  uptime(): number;
+  /** Calls `wake` once after the delay, never from inside this call. Replaces any earlier request. */
+  wakeIn(delayMs: number, wake: () => void): void;
+  cancelWake(): void;
+}

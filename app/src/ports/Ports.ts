@@ -1,0 +1,29 @@
+import type { AlarmNotifier } from './AlarmNotifier';
+import type { Clock } from './Clock';
+import type { Network } from './Network';
+import type { Notices } from './Notices';
+import type { PriceClient } from './PriceClient';
+import type { Readiness } from './Readiness';
+import type { Ringtones } from './Ringtones';
+import type { BackupFile, KeyValueStore } from './Storage';
+
+/** What the monitor needs of a phone. */
+export interface MonitorPorts {
+  clock: Clock;
+  network: Network;
+  prices: Pick<PriceClient, 'fetchPrices'>;
+  store: KeyValueStore;
+  backup: BackupFile;
+  notifier: AlarmNotifier;
+  notices: Notices;
+  newId(): string;
+  /** The user's languages as BCP 47 tags, the preferred one first. */
+  systemLocales(): string[];
+}
+
+/** What the screens need besides. */
+export interface Ports extends MonitorPorts {
+  prices: PriceClient;
+  ringtones: Ringtones;
+  readiness: Readiness;
+}
