@@ -7,7 +7,7 @@ const tests = ['**/*.test.ts', '**/test/**', 'e2e/**'];
 const DEV = ['@belfry/dev', '**/dev/**'];
 const DEVICE = ['**/device/**', '**/modules/**'];
 const SCREENS = ['**/screens/**', '**/components/**'];
-const REACT = ['react', 'react-*', 'expo', 'expo-*', '**/state/**', '**/theme/**'];
+const REACT = ['/react', '/react-*', '/expo', '/expo-*', '**/state/**', '**/theme/**'];
 const EFFECTS = ['**/monitor/**', '**/storage/**', '**/ports/**', '**/i18n/**'];
 
 /** Imports point inward: screens → state → monitor → engine. */
@@ -36,6 +36,12 @@ export default defineConfig(
     },
   },
   { files: tests.map((glob) => [glob, '**/*.ts']), extends: [typescript.recommended] },
+  // Only Metro needs each variable spelled out, and it never sees these.
+  {
+    files: ['server/**', 'dev/**'],
+    ignores: ['dev/{panel,phone}/**'],
+    rules: { 'expo/no-env-var-destructuring': 'off' },
+  },
   forbid(['app/**', 'server/**', 'contract/**'], DEV),
   forbid(['app/src/**'], DEV, DEVICE),
   forbid(['app/src/state/**'], DEV, DEVICE, SCREENS),

@@ -29,6 +29,8 @@ export type RingEnding = (typeof RING_ENDINGS)[number];
 
 export type Direction = 'up' | 'down';
 
+export type LimitField = 'upperLimit' | 'lowerLimit';
+
 export interface Market {
   exchangeId: string;
   exchangeName: string;

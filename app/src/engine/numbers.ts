@@ -5,7 +5,8 @@ export type DecimalMark = '.' | ',';
 export type ParsedNumber =
   | { kind: 'number'; value: number }
   | { kind: 'ambiguous'; readings: [grouped: number, decimal: number] }
-  | { kind: 'empty' | 'invalid' | 'negative' | 'outOfRange' };
+  | { kind: 'empty' }
+  | { kind: 'invalid' | 'negative' | 'outOfRange' };
 
 const LONGEST_INPUT = 64;
 const MAGNITUDE = { min: 1e-24, max: 1e18 };

@@ -51,3 +51,9 @@ export function decideOutput(ringing: readonly SoundChoice[], settings: Settings
     vibrate: outputs.some((output) => output.vibrate),
   };
 }
+
+/** Neither heard nor felt. */
+export function isUnnoticed(choice: SoundChoice, settings: Settings): boolean {
+  const { toneUri, vibrate } = outputOf(choice, settings);
+  return toneUri === null && !vibrate;
+}

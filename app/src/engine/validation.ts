@@ -2,6 +2,12 @@ import { isGoodPrice, type AlarmDraft } from './alarm';
 import { FRAME_SEC, INTERVAL_SEC, MAX_CHANGE_PERCENT, MAX_NOTE_LENGTH, SNOOZE_MIN } from './limits';
 
 export type Problem =
+  | 'empty'
+  | 'invalid'
+  | 'negative'
+  | 'outOfRange'
+  | 'ambiguous'
+  | 'partSecond'
   | 'limitMissing'
   | 'upperNotAboveLower'
   | 'notPositive'

@@ -1,4 +1,5 @@
 import type { AlarmDraft, Market } from '../engine/alarm';
+import type { Searchable } from '../engine/search';
 import { joinFacts, type Words } from './words';
 
 /** "BTC/USD", or for an option "BTC 26 Mar 2027 80,000 Call". */
@@ -38,4 +39,24 @@ export function alarmSubtitle(words: Words, alarm: AlarmDraft): string {
 export function describeThreshold(words: Words, alarm: AlarmDraft): string {
   const unit = alarm.changeMode === 'percent' ? '%' : ` ${alarm.priceUnit}`;
   return `±${words.number(alarm.changeThreshold ?? 0)}${unit}`;
+}
+
+const OTHER_NAMES = new Map([
+  ['BTC', ['XBT', 'Bitcoin']],
+  ['ETH', ['Ethereum']],
+  ['SOL', ['Solana']],
+  ['DOGE', ['XDG', 'Dogecoin']],
+  ['XAU', ['Gold']],
+  ['XAG', ['Silver']],
+  ['XPT', ['Platinum']],
+  ['XPD', ['Palladium']],
+]);
+
+/** How a trader might type the market's name. */
+export function searchableMarket(words: Words, market: Market): Searchable {
+  const { pairBase, pairQuote, marketKind, symbol } = market;
+  const bases = [pairBase, ...(OTHER_NAMES.get(pairBase) ?? [])];
+  const names = [...bases.map((base) => base + pairQuote), ...bases];
+  if (marketKind === 'spot') return { names };
+  return { names, text: `${marketTitle(words, market)} ${marketDetail(words, market)} ${symbol}` };
 }

@@ -1,5 +1,6 @@
 import type { Alarm } from '../engine/alarm';
 import type { ReadonlySeries } from '../engine/SampleSeries';
+import type { Settings } from '../engine/settings';
 import type { WatchStatus } from '../engine/status';
 import { boundsOf, nearerBound, percentChange } from '../engine/trigger';
 import { isCollecting, shownBaseline, warmUpLeftMs } from '../engine/window';
@@ -59,4 +60,16 @@ export function standingWords({ t }: Words): StandingWords {
       traces: t('notice.channel.traces'),
     },
   };
+}
+
+/** An alarm's own auto-snooze: null follows the setting, and 0 is never. */
+export function describeAutoSnooze(
+  words: Words,
+  minutes: number | null,
+  settings: Settings,
+): string {
+  const { t } = words;
+  if (minutes !== null) return minutes === 0 ? t('common.never') : words.duration(minutes * 60);
+  if (!settings.autoSnoozeMin) return t('common.defaultNever');
+  return t('common.defaultIs', { value: words.duration(settings.autoSnoozeMin * 60) });
 }

@@ -1,6 +1,7 @@
 import { createInstance, type TFunction } from 'i18next';
 
 import { decimalPlaces, formatNumber, roundComputed, type DecimalMark } from '../engine/numbers';
+import { SECONDS_IN } from '../engine/typed';
 import { LANGUAGES, type Language } from './languages';
 
 export const i18n = createInstance();
@@ -12,8 +13,6 @@ void i18n.init({
   // Every result is shown as plain text, so there is nothing to escape.
   interpolation: { escapeValue: false },
 });
-
-export const SECONDS_IN = { s: 1, min: 60, h: 3600, d: 86_400 } as const;
 
 /** Above this, as in yen or won, cents are noise. */
 const LARGEST_PRICE_WITH_CENTS = 1_000_000;
@@ -80,11 +79,14 @@ export class Words {
     return withCommonSpaces(new Date(at).toLocaleTimeString(this.locale, options));
   }
 
+  /** The time, with the day unless it is today. */
+  recentTime(at: number, now: number): string {
+    return isSameDay(at, now) ? this.time(at) : `${this.date(at, {})} ${this.time(at)}`;
+  }
+
   dayAndTime(at: number, now: number): string {
-    const date = new Date(at);
-    const time = this.time(at);
-    if (date.toDateString() === new Date(now).toDateString()) return this.t('time.today', { time });
-    return `${this.date(at, {})} ${time}`;
+    const time = this.recentTime(at, now);
+    return isSameDay(at, now) ? this.t('time.today', { time }) : time;
   }
 
   /** Contracts are named after their day in UTC. Cached: thousands of options share a few days. */
@@ -112,6 +114,9 @@ export function signOf(value: number): string {
 export function joinFacts(...facts: (string | null | false)[]): string {
   return facts.filter(Boolean).join(' · ');
 }
+
+const isSameDay = (a: number, b: number): boolean =>
+  new Date(a).toDateString() === new Date(b).toDateString();
 
 /** IBM Plex Mono and Sans JP have no narrow no-break space. */
 const withCommonSpaces = (text: string): string => text.replace(/\u202f/g, '\u00a0');

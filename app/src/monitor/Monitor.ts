@@ -174,6 +174,8 @@ export class Monitor {
 
   private putSettings(changes: Partial<Settings>): void {
     const settings = { ...this.loop.state.settings, ...changes };
+    // Choosing anywhere answers the question that the first alarm would ask.
+    if ('allowMobileData' in changes) settings.askedAboutMobileData = true;
     this.loop.storage.putSettings(settings);
     this.loop.patch({ settings });
   }

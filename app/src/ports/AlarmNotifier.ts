@@ -10,6 +10,8 @@ export interface RingingAlarm {
   /** The exchange and the note. */
   subtitle: string;
   price: string;
+  /** False while paused or failing: the price is then shown greyed. */
+  priceIsLive: boolean;
   /** Null for a test ring. */
   direction: Direction | null;
   reason: string;

@@ -1,0 +1,23 @@
+import type { ReactElement } from 'react';
+import { Text as NativeText, type TextProps } from 'react-native';
+
+import { useColors, useTextStyle } from '../theme/ThemeContext';
+import type { ColorRole } from '../theme/tokens';
+import type { TextVariant } from '../theme/typography';
+
+interface Props extends TextProps {
+  variant?: TextVariant;
+  color?: ColorRole;
+  align?: 'center' | 'right';
+}
+
+export function Text({
+  variant = 'body',
+  color = 'text',
+  align,
+  style,
+  ...rest
+}: Props): ReactElement {
+  const look = { ...useTextStyle(variant), color: useColors()[color], textAlign: align };
+  return <NativeText {...rest} style={[look, style]} />;
+}

@@ -1,0 +1,12 @@
+import { create } from 'zustand';
+
+interface Toast {
+  message: string;
+  action?: { label: string; run: () => void };
+}
+
+export const useToast = create<{ toast: Toast | null }>(() => ({ toast: null }));
+
+export function showToast(toast: Toast | null): void {
+  useToast.setState({ toast });
+}
