@@ -58,5 +58,6 @@ export function searchableMarket(words: Words, market: Market): Searchable {
   const bases = [pairBase, ...(OTHER_NAMES.get(pairBase) ?? [])];
   const names = [...bases.map((base) => base + pairQuote), ...bases];
   if (marketKind === 'spot') return { names };
-  return { names, text: `${marketTitle(words, market)} ${marketDetail(words, market)} ${symbol}` };
+  const text = `${marketTitle(words, market)} ${marketDetail(words, market)}`;
+  return { names: [...names, symbol], text };
 }
