@@ -4,7 +4,6 @@ import { experimental_createQueryPersister as createQueryPersister } from '@tans
 import { useEffect, useMemo } from 'react';
 
 import { isGoodPrice, type Market } from '../engine/alarm';
-import { pauseOf } from '../engine/schedule';
 import { FetchError } from '../ports/PriceClient';
 import { cacheStorage } from '../storage/cacheStorage';
 import { CACHE_PREFIX, FORMAT_VERSION } from '../storage/keys';
@@ -20,7 +19,7 @@ export function createQueryClient(): QueryClient {
 }
 
 function useCachedList<T>(queryKey: string[], load: () => Promise<T[]>): UseQueryResult<T[]> {
-  const { monitor, ports } = useServices();
+  const { ports } = useServices();
   const paused = usePause() !== null;
   // One stored value per list: Android cannot read back a value of more than 2 MB.
   const { persisterFn } = useMemo(
@@ -30,27 +29,24 @@ function useCachedList<T>(queryKey: string[], load: () => Promise<T[]>): UseQuer
         prefix: CACHE_PREFIX,
         buster: String(FORMAT_VERSION),
         maxAge: Infinity,
+        // Its own refetch leaves a failure unhandled.
+        refetchOnRestore: false,
       }),
     [ports.store],
   );
   const query = useQuery<T[]>({
     queryKey,
     // A disabled query would not read its cache, so a paused one runs and fails instead.
-    queryFn: () => {
-      const { network, settings } = monitor.store.getState();
-      return pauseOf(network, settings) ? Promise.reject(new FetchError('unreachable')) : load();
-    },
+    queryFn: () => (paused ? Promise.reject(new FetchError('unreachable')) : load()),
     persister: persisterFn,
     staleTime: LIST_FRESH_MS,
   });
 
-  const { refetch, isError } = query;
+  // Refreshes a list that was restored old, has grown old, or was held back by a pause.
+  const { refetch, isStale, dataUpdatedAt } = query;
   useEffect(() => {
-    if (!paused || !isError) return;
-    return monitor.store.subscribe(({ network, settings }) => {
-      if (!pauseOf(network, settings)) void refetch({ cancelRefetch: false });
-    });
-  }, [monitor, paused, isError, refetch]);
+    if (isStale) void refetch({ cancelRefetch: false });
+  }, [refetch, isStale, dataUpdatedAt, paused]);
   return query;
 }
 

@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { usePreventRemove } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 
 import { Button } from '../../components/Button';
@@ -42,6 +42,8 @@ export function EditorScreen({
   const [step, setStep] = useState<Step>(original ? 'fields' : 'exchange');
   const [exit, setExit] = useState<'asking' | 'cancelled' | 'done' | null>(null);
 
+  const saved = useRef(false);
+
   const context = market && { market, decimalMark: words.decimalMark, defaultIntervalSec };
   const form = useForm<FormValues, unknown, AlarmDraft>({
     defaultValues: initialValues(words, original),
@@ -64,10 +66,12 @@ export function EditorScreen({
   const back = (): void => navigation.goBack();
   const leave = (): void => setExit('cancelled');
   const save = (draft: AlarmDraft): void => {
-    // A second tap while the screen slides away must not make a second alarm.
-    if (closing) return;
+    // A second tap, before the screen has left, must not make a second alarm.
+    if (saved.current) return;
     if (original) actions.edit(original.id, draft);
-    if (original || actions.create(draft)) setExit('done');
+    else if (!actions.create(draft)) return;
+    saved.current = true;
+    setExit('done');
   };
 
   return (

@@ -58,7 +58,7 @@ export function PairPicker({ exchange, onPick, ...typed }: Props): ReactElement 
             <Text variant="heading" style={layout.shrink}>
               {marketTitle(words, market)}
             </Text>
-            {isGoodPrice(pair.lastPrice) && (
+            {!source.isStale && isGoodPrice(pair.lastPrice) && (
               <Text variant="figure" color="muted">
                 {words.price(pair.lastPrice)}
               </Text>

@@ -148,6 +148,5 @@ const styles = StyleSheet.create({
   gutter: { width: HANDLE_WIDTH },
   handle: { width: HANDLE_WIDTH, height: 64 },
   heading: { paddingTop: space.md },
-  // The limits' targets reach up behind the heading, which keeps the card compact.
   trigger: { marginTop: -space.xs },
 });

@@ -135,7 +135,7 @@ export function ChangeTrigger(props: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  start: { alignItems: 'flex-start' },
+  start: { alignItems: 'flex-start', paddingRight: space.sm },
   end: { alignItems: 'flex-end', marginLeft: 'auto' },
   underline: { position: 'absolute', left: 0, right: 0, bottom: -2 },
   track: { flexGrow: 1, minWidth: space.xl, height: 4, borderRadius: corner.pill },
@@ -149,6 +149,6 @@ const styles = StyleSheet.create({
     marginLeft: -5,
     borderRadius: corner.pill,
   },
-  threshold: { flexWrap: 'wrap', flexShrink: 1, rowGap: 0 },
+  threshold: { flexWrap: 'wrap', flexShrink: 1, gap: 0 },
   move: { marginLeft: 'auto' },
 });
