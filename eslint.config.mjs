@@ -2,7 +2,7 @@ import expo from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import { configs as typescript } from 'typescript-eslint';
 
-const tests = ['**/*.test.ts', '**/test/**', 'e2e/**'];
+const tests = ['**/*.test.ts', '**/test/**', 'e2e/**', 'playwright.config.ts'];
 
 const DEV = ['@belfry/dev', '**/dev/**'];
 const DEVICE = ['**/device/**', '**/modules/**'];

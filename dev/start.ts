@@ -1,5 +1,7 @@
 import { concurrently } from 'concurrently';
 
+import { OFFLINE_EXPO } from './offlineExpo';
+
 const live = process.argv.includes('--live');
 const { PORT = '8787', APP_PORT = '8081' } = process.env;
 
@@ -15,10 +17,7 @@ const app = {
   env: {
     EXPO_PUBLIC_API_URL: `http://localhost:${PORT}`,
     EXPO_PUBLIC_MARKET: live ? 'live' : 'simulated',
-    // The browser build needs nothing from Expo's servers.
-    EXPO_OFFLINE: '1',
-    EXPO_NO_TELEMETRY: '1',
-    EXPO_UNSTABLE_HEADLESS: '1',
+    ...OFFLINE_EXPO,
   },
 };
 
