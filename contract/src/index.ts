@@ -37,3 +37,12 @@ export const pricesSchema = z.object({
   unlisted: z.array(z.string()).optional(),
 });
 export type Prices = z.infer<typeof pricesSchema>;
+
+/** Why an exchange gave no answer. */
+export type ExchangeFault = 'timeout' | 'busy' | 'rate_limited' | 'unavailable' | 'bad_reply';
+
+/** The body of every reply that is not a 200. */
+export interface Refusal {
+  reason: ExchangeFault | 'bad_request' | 'not_found' | 'too_many_requests' | 'internal';
+  message: string;
+}

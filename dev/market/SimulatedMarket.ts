@@ -1,5 +1,7 @@
 import type { Exchange } from '@belfry/contract';
-import type { Listing, Source } from '@belfry/server/source';
+import { NotFound } from '@belfry/server/errors';
+import { Fault } from '@belfry/server/Fault';
+import type { Listing, PriceCall, Section, Source } from '@belfry/server/source';
 
 import type { Command, MarketStatus } from './control';
 import { listingsOf } from './listings';
@@ -33,14 +35,18 @@ export class SimulatedMarket {
     return this.exchanges.map(({ id, name, category }) => {
       const listed = (): Promise<Ticker[]> =>
         this.failing.get(id)
-          ? Promise.reject(new Error('The panel made this exchange fail'))
+          ? Promise.reject(new Fault('unavailable', 'The panel made this exchange fail'))
           : Promise.resolve([...this.tickersOf(id).values()].filter((ticker) => !ticker.unlisted));
-      const connection = {
-        listMarkets: async () => (await listed()).map((ticker) => ticker.listing),
-        fetchPrices: async () =>
-          new Map((await listed()).map((ticker) => [ticker.listing.symbol, this.priceOf(ticker)])),
+      const call: PriceCall = {
+        key: 'prices',
+        fetch: async () =>
+          (await listed()).map((ticker) => [ticker.listing.symbol, this.priceOf(ticker)]),
       };
-      return { id, name, category, connect: () => connection };
+      const section: Section = {
+        segment: 'all',
+        load: async () => ({ markets: (await listed()).map(({ listing }) => ({ listing, call })) }),
+      };
+      return { id, name, category, sections: [section] };
     });
   }
 
@@ -62,7 +68,7 @@ export class SimulatedMarket {
     else if (command.type === 'fail') this.failing.set(command.exchangeId, command.on);
     else {
       const ticker = this.tickersOf(command.exchangeId).get(command.symbol);
-      if (!ticker) throw new Error(`${command.exchangeId} has no ${command.symbol}`);
+      if (!ticker) throw new NotFound(`${command.exchangeId} has no ${command.symbol}`);
       if (command.type === 'unlist') ticker.unlisted = command.on;
       else {
         const price =
@@ -94,7 +100,7 @@ export class SimulatedMarket {
     const known = this.tickers.get(exchangeId);
     if (known) return known;
     const exchange = this.exchanges.find(({ id }) => id === exchangeId);
-    if (!exchange) throw new Error(`There is no exchange ${exchangeId}`);
+    if (!exchange) throw new NotFound(`There is no exchange ${exchangeId}`);
     const tickers = new Map<string, Ticker>();
     for (const { listing, price } of listingsOf(exchange)) {
       tickers.set(listing.symbol, {

@@ -1,29 +1,27 @@
-import { buildServer } from '@belfry/server/buildServer';
-import { ccxtSources } from '@belfry/server/ccxtSource';
-import { Feeds } from '@belfry/server/Feeds';
+import { CATALOGUE } from '@belfry/server/exchanges/catalogue';
+import { buildServer } from '@belfry/server/http/buildServer';
+import { BadRequest } from '@belfry/server/errors';
 import type { FastifyInstance } from 'fastify';
+import { z } from 'zod';
 
 import { commandSchema, CONTROL_PATH } from './control';
 import { SimulatedMarket } from './SimulatedMarket';
 
 /** The real proxy on a simulated market, with two more routes to steer it. */
 export async function buildSimulatedProxy(): Promise<FastifyInstance> {
-  const market = new SimulatedMarket([
-    ...ccxtSources(undefined),
-    { id: 'bybit', name: 'Bybit', category: 'derivatives' },
-    { id: 'deribit', name: 'Deribit', category: 'derivatives' },
-    { id: 'bullionvault', name: 'BullionVault', category: 'bullion' },
-  ]);
-  const feeds = new Feeds(market.sources);
-  const server = await buildServer(feeds);
+  const market = new SimulatedMarket(CATALOGUE);
+  // A clock that is run forward makes hours of requests in a moment.
+  const server = await buildServer(market.sources, { rateLimitPerMinute: Number.MAX_SAFE_INTEGER });
 
   server.get<{ Querystring: { exchangeId: string; symbol: string } }>(CONTROL_PATH, ({ query }) =>
     market.status(query.exchangeId, query.symbol),
   );
   server.post(CONTROL_PATH, (request, reply) => {
-    market.run(commandSchema.parse(request.body));
+    const command = commandSchema.safeParse(request.body);
+    if (!command.success) throw new BadRequest(z.prettifyError(command.error));
+    market.run(command.data);
     // Otherwise the proxy would go on sharing what it fetched before the command.
-    feeds.releaseAll();
+    server.releaseExchanges();
     return reply.code(204).send();
   });
   return server;

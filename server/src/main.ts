@@ -1,7 +1,27 @@
-import { buildServer } from './buildServer';
-import { ccxtSources } from './ccxtSource';
-import { Feeds } from './Feeds';
+import closeWithGrace from 'close-with-grace';
+import { pino } from 'pino';
 
-const { PORT = '3000', HOST = '127.0.0.1', EXCHANGE_RELAY_URL } = process.env;
-const server = await buildServer(new Feeds(ccxtSources(EXCHANGE_RELAY_URL)));
-await server.listen({ port: Number(PORT), host: HOST });
+import { liveSources } from './exchanges/liveSources';
+import { DEADLINE_MS } from './feeds/timing';
+import { buildServer } from './http/buildServer';
+import { readSettings } from './settings';
+
+const log = pino();
+
+try {
+  const settings = readSettings(process.env);
+  const server = await buildServer(liveSources({ fetch, relayUrl: settings.EXCHANGE_RELAY_URL }), {
+    log,
+    rateLimitPerMinute: settings.RATE_LIMIT_PER_MINUTE,
+    trustProxy: settings.TRUST_PROXY,
+  });
+  // Long enough for every request under way to get its answer.
+  closeWithGrace({ delay: DEADLINE_MS + 1500, logger: log }, async ({ err, signal }) => {
+    log[err ? 'fatal' : 'info']({ err, signal }, 'shutting down');
+    await server.close();
+  });
+  await server.listen({ port: settings.PORT, host: settings.HOST });
+} catch (error) {
+  console.error(error instanceof Error ? error.message : error);
+  process.exit(1);
+}

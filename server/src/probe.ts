@@ -1,0 +1,45 @@
+import pMap from 'p-map';
+import { pino } from 'pino';
+
+import { liveSources } from './exchanges/liveSources';
+import { Feeds } from './feeds/Feeds';
+import { probeExchange } from './probeExchange';
+import { readSettings } from './settings';
+
+async function probe(asked: string[]): Promise<boolean> {
+  const sources = liveSources({ fetch, relayUrl: readSettings(process.env).EXCHANGE_RELAY_URL });
+  const unknown = asked.filter((id) => !sources.some((source) => source.id === id));
+  if (unknown.length > 0) throw new Error(`There is no such exchange: ${unknown.join(', ')}`);
+  const chosen = asked.length > 0 ? sources.filter(({ id }) => asked.includes(id)) : sources;
+
+  let done = 0;
+  const findings = await pMap(
+    chosen,
+    async (source) => {
+      const { id } = source;
+      const feeds = new Feeds([source], { now: Date.now, log: pino({ enabled: false }) });
+      const finding = await probeExchange(feeds, id);
+      console.error(`[${++done}/${chosen.length}] ${id}: ${finding.problem ? 'BROKEN' : 'ok'}`);
+      return { id, ...finding };
+    },
+    { concurrency: 8 },
+  );
+
+  const rows = findings.map(({ id, problem, ...found }) => [
+    id,
+    { result: problem ? 'BROKEN' : 'ok', ...found },
+  ]);
+  console.table(Object.fromEntries(rows));
+  const broken = findings.filter(({ problem }) => problem);
+  for (const { id, problem } of broken) console.log(`${id}: ${problem}`);
+  console.log(`${findings.length - broken.length} of ${findings.length} exchanges gave a price.`);
+  return broken.length === 0;
+}
+
+try {
+  const allWell = await probe(process.argv.slice(2).map((id) => id.trim().toLowerCase()));
+  process.exitCode = allWell ? 0 : 1;
+} catch (error) {
+  console.error(error instanceof Error ? error.message : error);
+  process.exitCode = 2;
+}
