@@ -120,6 +120,7 @@ class Belfry {
 }
 
 export const test = base.extend({
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
   baseURL: async ({}, provide) => {
     const { url, close } = await servePage();
     await provide(url);

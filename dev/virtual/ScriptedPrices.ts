@@ -4,9 +4,20 @@ import type { Prices } from '@belfry/contract';
 
 import { DEFAULT_MARKET, type MarketName } from './drafts';
 
-/** Answers at once with whatever it was last told. */
+export interface HeldReply {
+  exchangeId: string;
+  symbols: readonly string[];
+  /** As it stood when it was asked for. Null is a failure. */
+  reply: Prices | null;
+  deliver: () => void;
+}
+
+/** Answers with whatever it was last told. */
 export class ScriptedPrices implements Pick<PriceClient, 'fetchPrices'> {
   requestCount = 0;
+  /** While true, replies wait in `held` until they are delivered. */
+  holdsReplies = false;
+  readonly held: HeldReply[] = [];
   private readonly prices = new Map<string, number>();
   private readonly unlisted = new Map<string, boolean>();
   private readonly failing = new Map<string, boolean>();
@@ -23,9 +34,17 @@ export class ScriptedPrices implements Pick<PriceClient, 'fetchPrices'> {
     this.failing.set(exchangeId, failing);
   }
 
-  fetchPrices(exchangeId: string, symbols: readonly string[]): Promise<Prices> {
+  async fetchPrices(exchangeId: string, symbols: readonly string[]): Promise<Prices> {
     this.requestCount += 1;
-    if (this.failing.get(exchangeId)) return Promise.reject(new FetchError('exchange'));
+    const reply = this.failing.get(exchangeId) ? null : this.replyTo(exchangeId, symbols);
+    if (this.holdsReplies) {
+      await new Promise<void>((deliver) => this.held.push({ exchangeId, symbols, reply, deliver }));
+    }
+    if (!reply) throw new FetchError('exchange');
+    return reply;
+  }
+
+  private replyTo(exchangeId: string, symbols: readonly string[]): Prices {
     const prices: Prices['prices'] = {};
     const unlisted: string[] = [];
     for (const symbol of symbols) {
@@ -33,6 +52,6 @@ export class ScriptedPrices implements Pick<PriceClient, 'fetchPrices'> {
       if (this.unlisted.get(key)) unlisted.push(symbol);
       else prices[symbol] = this.prices.get(key) ?? null;
     }
-    return Promise.resolve({ fetchedAt: new Date().toISOString(), prices, unlisted });
+    return { fetchedAt: new Date().toISOString(), prices, unlisted };
   }
 }

@@ -7,6 +7,11 @@ export class VirtualClock implements Clock {
 
   constructor(private offset = 0) {}
 
+  /** How long until the next wake; Infinity if none was asked for. */
+  get wakesInMs(): number {
+    return this.request ? Math.max(0, this.request.dueAt - this.elapsed) : Infinity;
+  }
+
   now(): number {
     return this.elapsed + this.offset;
   }

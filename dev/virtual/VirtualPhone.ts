@@ -1,11 +1,14 @@
-import type { Alarm, AlarmDraft } from '@belfry/app/src/engine/alarm';
+import { setImmediate } from 'node:timers/promises';
+
+import type { Alarm, AlarmDraft, Sample } from '@belfry/app/src/engine/alarm';
 import type { NetworkKind } from '@belfry/app/src/engine/schedule';
 import { Monitor } from '@belfry/app/src/monitor/Monitor';
 import type { MonitorState } from '@belfry/app/src/monitor/state';
 import type { RingPress } from '@belfry/app/src/ports/AlarmNotifier';
+import { AlarmStorage } from '@belfry/app/src/storage/AlarmStorage';
 
 import { draftOf } from './drafts';
-import { MemoryBackup, MemoryStore } from './MemoryStorage';
+import { Disk, MemoryBackup, MemoryStore } from './MemoryStorage';
 import { Outputs } from './Outputs';
 import { ScriptedPrices } from './ScriptedPrices';
 import { VirtualClock } from './VirtualClock';
@@ -13,8 +16,9 @@ import { VirtualClock } from './VirtualClock';
 /** The app's real monitor and storage code, on a phone that exists only in memory. */
 export class VirtualPhone {
   readonly clock: VirtualClock;
-  readonly store = new MemoryStore();
-  readonly backup = new MemoryBackup();
+  readonly disk = new Disk();
+  readonly store = new MemoryStore(this.disk);
+  readonly backup = new MemoryBackup(this.disk);
   readonly prices = new ScriptedPrices();
   outputs = new Outputs();
 
@@ -41,6 +45,19 @@ export class VirtualPhone {
     return this.monitor.store.getState();
   }
 
+  /** Stores alarms, with their samples, as an earlier run would have left them. */
+  async seed(alarms: readonly Alarm[], samplesOf?: (alarm: Alarm) => Sample[]): Promise<void> {
+    const storage = new AlarmStorage(this.store, this.backup);
+    await storage.load(this.clock.now());
+    for (const alarm of alarms) {
+      storage.samples.attach(alarm);
+      storage.putAlarm(alarm);
+      const series = storage.samples.seriesOf(alarm.id)!;
+      for (const sample of samplesOf?.(alarm) ?? []) series.append(sample);
+    }
+    await storage.flush();
+  }
+
   async start(): Promise<void> {
     this.running = new Monitor({
       clock: this.clock,
@@ -62,6 +79,14 @@ export class VirtualPhone {
   /** Ends the process, once the writes under way have finished. */
   async kill(): Promise<void> {
     await this.running?.saved();
+    await this.crash();
+  }
+
+  /** Ends the process now. Stalled writes and held replies are lost with it. */
+  async crash(): Promise<void> {
+    await this.idle();
+    this.disk.dropStalled();
+    this.prices.held.length = 0;
     this.running = this.onNetwork = null;
     this.clock.cancelWake();
     this.outputs = new Outputs();
@@ -91,6 +116,11 @@ export class VirtualPhone {
   setNetwork(kind: NetworkKind): void {
     this.network = kind;
     this.onNetwork?.(kind);
+  }
+
+  /** Lets the app do all that it can without a wake, a held reply or a stalled write. */
+  idle(): Promise<void> {
+    return setImmediate();
   }
 
   /** Runs everything that falls up to and including `time`. */

@@ -1,8 +1,8 @@
 import type { Alarm, RingEnding, Sample } from './alarm';
 import { RINGS_KEPT } from './limits';
-import type { ReadonlySeries } from './SampleSeries';
+import type { ReadonlySeries, SampleSeries } from './SampleSeries';
 import type { Crossing } from './trigger';
-import { spendSamples } from './window';
+import { dropExpired, spendSamples } from './window';
 
 /** Files the present ring, if there is one, in the alarm's history. The caller sets the state. */
 export function endRing(alarm: Alarm, ending: RingEnding, now: number): Alarm {
@@ -46,6 +46,13 @@ export function releaseBaseline(alarm: Alarm, series: ReadonlySeries): Alarm {
 }
 
 /** From here on, moves are measured from the latest price. */
-export function resetBaseline(alarm: Alarm, series: ReadonlySeries): Alarm {
+export function resetBaseline(alarm: Alarm, series: SampleSeries): Alarm {
+  const { last } = series;
+  const { lastPrice: price, lastFetchAt } = alarm;
+  // A kill or a clock set back can take that price's sample, and leave one from before the move.
+  if (last && price !== null && price !== last.price) {
+    series.append({ at: Math.max(last.at, lastFetchAt ?? last.at), price });
+    dropExpired(alarm, series);
+  }
   return { ...alarm, frozen: null, spentRanges: spendSamples(alarm, series, 0) };
 }

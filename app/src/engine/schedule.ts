@@ -31,7 +31,7 @@ export function deadlineOf(alarm: Alarm, settings: Settings): number {
 }
 
 /** Room for a reply that takes its whole timeout. */
-const REPLY_ALLOWANCE_MS = 15_000;
+export const REPLY_ALLOWANCE_MS = 15_000;
 
 export function isStale(alarm: Alarm, now: number): boolean {
   if (alarm.lastFetchAt === null) return false;

@@ -86,12 +86,14 @@ function edit(alarm: Alarm, changes: Partial<AlarmDraft>, context: Context): Ala
 function setClockBack(alarm: Alarm, byMs: number, { now, series }: Context): Alarm {
   series.dropFrom(now);
   const shift = (time: number | null): number | null => (time === null ? null : time - byMs);
-  const { frozen, windowStart } = alarm;
+  const { frozen, windowStart, lastFetchAt } = alarm;
+  const lastSampleAt = series.last?.at ?? -Infinity;
   return {
     ...alarm,
     snoozeUntil: shift(alarm.snoozeUntil),
     firedAt: shift(alarm.firedAt),
-    lastFetchAt: shift(alarm.lastFetchAt),
+    // No surviving sample may pass for a later price than the last one.
+    lastFetchAt: lastFetchAt === null ? null : Math.max(lastFetchAt - byMs, lastSampleAt),
     windowStart: windowStart === null ? null : (series.first?.at ?? now),
     frozen: frozen && {
       baseline: { ...frozen.baseline, at: frozen.baseline.at - byMs },

@@ -72,7 +72,9 @@ export function snoozePrice(alarm: Alarm): number | null {
 
 export function hasRetraced(alarm: Alarm, price: number): boolean {
   const { firedReason: reason } = alarm;
-  if (!alarm.snoozeOnRetrace || !reason || price === reason.triggerPrice) return false;
+  if (!alarm.snoozeOnRetrace || !reason) return false;
+  if (price === reason.move?.from) return true;
+  if (price === reason.triggerPrice) return false;
   const quietAt = exactRetracePrice(reason, alarm.retracePercent, reason.move?.from ?? null);
   return new Decimal(price).cmp(quietAt) !== OUTWARD[reason.direction];
 }

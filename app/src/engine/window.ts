@@ -123,12 +123,14 @@ export function fullWindowSize(alarm: Alarm): number {
 }
 
 /** Joins a stored alarm with whatever is left of its stored samples. */
-export function reopenWindow(alarm: Alarm, series: SampleSeries): Alarm {
+export function reopenWindow(alarm: Alarm, series: SampleSeries, now: number): Alarm {
   series.dropBefore(alarm.windowStart ?? Infinity);
   dropExpired(alarm, series);
+  if (!series.last) return { ...alarm, windowStart: null, windowReady: false };
+  // The record may already allow for a clock set back, which these would make count twice.
+  if (series.last.at > now) series.dropFrom(now);
   const { last } = series;
-  if (!last) return { ...alarm, windowStart: null, windowReady: false };
-  if (last.at <= (alarm.lastFetchAt ?? -Infinity)) return alarm;
+  if (!last || last.at <= (alarm.lastFetchAt ?? -Infinity)) return alarm;
   const previousPrice = series.sampleAt(series.length - 2)?.price ?? alarm.lastPrice;
   return { ...alarm, lastPrice: last.price, previousPrice, lastFetchAt: last.at };
 }

@@ -6,17 +6,19 @@ import { findProblems, isValid } from '../engine/validation';
 import type { AlarmStorage } from '../storage/AlarmStorage';
 import type { ChunkLog } from '../storage/ChunkLog';
 
-/** All that undoing a delete needs. */
-export interface DeletedAlarm {
+export interface RemovedAlarm {
   alarm: Alarm;
   index: number;
   samples: ChunkLog | undefined;
 }
 
 function assertValid(draft: AlarmDraft): void {
-  if (!isValid(draft))
-    throw new RangeError(`Invalid alarm: ${JSON.stringify(findProblems(draft))}`);
+  if (isValid(draft)) return;
+  throw new RangeError(`Invalid alarm: ${JSON.stringify(findProblems(draft))}`);
 }
+
+/** The market and the clock would make these changes again, so the backup can wait for them. */
+const REPEATABLE_EVENTS: AlarmEvent['type'][] = ['price', 'failure', 'deadline'];
 
 /** The alarms in list order. Every change to one goes through the engine and into storage. */
 export class AlarmBook {
@@ -62,11 +64,11 @@ export class AlarmBook {
     if (event.type === 'edit') assertValid({ ...alarm, ...event.changes });
     const series = this.storage.samples.seriesOf(alarm.id)!;
     const next = transition(alarm, event, { now, settings, series });
-    if (next !== alarm) this.put(next);
+    if (next !== alarm) this.put(next, REPEATABLE_EVENTS.includes(event.type));
     return next;
   }
 
-  remove(id: string): DeletedAlarm | null {
+  remove(id: string): RemovedAlarm | null {
     const alarm = this.alarms.get(id);
     if (!alarm) return null;
     const index = this.all.indexOf(alarm);
@@ -76,8 +78,7 @@ export class AlarmBook {
     return { alarm, index, samples: this.storage.samples.detach(id) };
   }
 
-  restore({ alarm, index, samples }: DeletedAlarm): void {
-    if (this.alarms.has(alarm.id)) return;
+  restore({ alarm, index, samples }: RemovedAlarm): void {
     this.storage.samples.attach(alarm, samples);
     this.put(alarm);
     this.move(alarm.id, index);
@@ -94,8 +95,9 @@ export class AlarmBook {
     });
   }
 
-  private put(alarm: Alarm): void {
+  private put(alarm: Alarm, backupCanWait = false): void {
     this.storage.putAlarm(alarm, this.alarms.get(alarm.id));
+    if (!backupCanWait) this.storage.backup.hurry();
     this.alarms.set(alarm.id, alarm);
     this.copy = null;
   }

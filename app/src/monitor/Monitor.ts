@@ -9,11 +9,16 @@ import type { UserEvent } from '../engine/transition';
 import type { RingPress } from '../ports/AlarmNotifier';
 import type { MonitorPorts } from '../ports/Ports';
 import { NO_INCIDENTS, type Incidents } from '../storage/records';
-import type { DeletedAlarm } from './AlarmBook';
+import type { RemovedAlarm } from './AlarmBook';
 import { MonitorLoop } from './MonitorLoop';
 import type { MonitorState } from './state';
 
 const NO_SAMPLES = new SampleSeries();
+
+/** All that undoing a delete needs. */
+export interface DeletedAlarm extends RemovedAlarm {
+  totalSetBackMs: number;
+}
 
 /** The only writer of alarms and settings. One per process, for the screens and the background. */
 export class Monitor {
@@ -52,15 +57,21 @@ export class Monitor {
   }
 
   remove(id: string): DeletedAlarm | null {
-    return this.loop.turn(() => this.loop.book.remove(id)) ?? null;
+    const removed = this.loop.turn(() => this.loop.book.remove(id));
+    return removed ? { ...removed, totalSetBackMs: this.loop.timekeeper.totalSetBackMs } : null;
   }
 
   /** Undoes `remove`. False when the list is full. */
   restore(deleted: DeletedAlarm): boolean {
-    if (this.loop.book.isFull) return false;
-    this.loop.turn(() => {
-      this.loop.book.restore(deleted);
-      this.loop.poller.makeDue(deleted.alarm.id);
+    const { book, poller, timekeeper } = this.loop;
+    const { id } = deleted.alarm;
+    if (book.get(id)) return true;
+    if (book.isFull) return false;
+    this.loop.turn((now) => {
+      book.restore(deleted);
+      poller.makeDue(id);
+      const byMs = timekeeper.totalSetBackMs - deleted.totalSetBackMs;
+      if (byMs > 0) this.loop.apply(id, { type: 'clockSetBack', byMs }, now);
     });
     return true;
   }
@@ -75,7 +86,10 @@ export class Monitor {
 
   addRingtone(ringtone: Ringtone): void {
     const others = this.loop.state.settings.ringtones.filter(({ uri }) => uri !== ringtone.uri);
-    this.changeSettings({ ringtones: [...others, ringtone] });
+    this.loop.turn(() => {
+      this.putSettings({ ringtones: [...others, ringtone] });
+      this.forgetToneFailure(ringtone.uri);
+    });
   }
 
   /** Whatever used it goes back to the default. */
@@ -89,9 +103,7 @@ export class Monitor {
       for (const alarm of this.loop.book.all.filter((each) => each.ringtoneUri === uri)) {
         this.loop.apply(alarm.id, { type: 'edit', changes: { ringtoneUri: null } }, now);
       }
-      if (this.loop.state.incidents.failedToneUri === uri) {
-        this.loop.noteIncidents({ failedToneUri: null });
-      }
+      this.forgetToneFailure(uri);
     });
   }
 
@@ -178,6 +190,11 @@ export class Monitor {
     if ('allowMobileData' in changes) settings.askedAboutMobileData = true;
     this.loop.storage.putSettings(settings);
     this.loop.patch({ settings });
+  }
+
+  private forgetToneFailure(uri: string): void {
+    if (this.loop.state.incidents.failedToneUri !== uri) return;
+    this.loop.noteIncidents({ failedToneUri: null });
   }
 
   private until(holds: (state: MonitorState) => boolean): Promise<void> {

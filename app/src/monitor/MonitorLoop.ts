@@ -9,12 +9,14 @@ import { NewerFormatError } from '../storage/loadRecords';
 import type { Incidents } from '../storage/records';
 import { AlarmBook } from './AlarmBook';
 import { Poller, type Outcomes } from './Poller';
-import { deriveRing, Ringer } from './Ringer';
+import { Ringer } from './Ringer';
 import { INITIAL_STATE, type MonitorState } from './state';
 import { Timekeeper } from './Timekeeper';
 import { WatchReporter } from './WatchReporter';
 
 const STORAGE_RETRY_MS = 10_000;
+/** Replies this close together reach the screens as one change. */
+export const BURST_MS = 250;
 
 /** An uncaught error would take the background service down, and every alarm with it. */
 function contain<T>(work: () => T): T | undefined {
@@ -32,18 +34,19 @@ export class MonitorLoop {
   readonly storage: AlarmStorage;
   readonly book: AlarmBook;
   readonly poller: Poller;
+  readonly timekeeper: Timekeeper;
   /** Runs ahead of the store within a turn. */
   state = INITIAL_STATE;
 
   private readonly ringer: Ringer;
   private readonly reporter: WatchReporter;
-  private readonly timekeeper: Timekeeper;
+  private settledAt = -Infinity;
   private saving: Promise<boolean> = Promise.resolve(true);
 
   constructor(private readonly ports: MonitorPorts) {
     this.storage = new AlarmStorage(ports.store, ports.backup);
     this.book = new AlarmBook(this.storage);
-    this.poller = new Poller(ports.prices, this.book, (outcomes) => this.receive(outcomes));
+    this.poller = new Poller(ports, this.book, (outcomes) => contain(() => this.receive(outcomes)));
     this.ringer = new Ringer(ports.notifier);
     this.reporter = new WatchReporter(ports.notices);
     this.timekeeper = new Timekeeper(ports.clock);
@@ -79,6 +82,7 @@ export class MonitorLoop {
     const lastFetches = alarms.map((alarm) => alarm.lastFetchAt ?? -Infinity);
     this.timekeeper.resume(Math.max(journal.aliveAt, ...lastFetches), journal.wakeAt);
     this.book.open(alarms);
+    this.ringer.resume(alarms);
     this.patch({ phase: 'ready', settings, incidents: journal.incidents });
     this.turn((now) => {
       first(now);
@@ -96,7 +100,8 @@ export class MonitorLoop {
     try {
       return change(now);
     } finally {
-      if (wasPaused && !this.isPaused) this.poller.makeAllDue();
+      if (this.isPaused) this.poller.notePause();
+      else if (wasPaused) this.poller.makeAllDue();
       this.settle(now);
     }
   }
@@ -107,6 +112,7 @@ export class MonitorLoop {
     const after = this.book.apply(before, event, now, this.state.settings);
     const wakes = after.state === 'active' && ['off', 'snoozed'].includes(before.state);
     if (wakes || event.type === 'edit') this.poller.makeDue(id);
+    if (event.type === 'price') this.reporter.notePrice(id);
     if (after.pastRings !== before.pastRings) {
       contain(() => this.reporter.traceIfSelfQuieted(after, this.words));
     }
@@ -136,13 +142,22 @@ export class MonitorLoop {
     return saving === this.saving ? saved : this.saved();
   }
 
+  /**
+   * Every reply is judged and saved at once. Settling looks at every alarm, so ninety exchanges
+   * answering together share it, unless a ring must begin.
+   */
   private receive(outcomes: Outcomes): void {
-    this.turn((now) => {
-      for (const [id, outcome] of outcomes) {
-        // A request cut off by a pause is no failure.
-        if (outcome.type === 'price' || !this.isPaused) contain(() => this.apply(id, outcome, now));
-      }
-    });
+    const { clock } = this.ports;
+    const now = this.readTime();
+    for (const [id, outcome] of outcomes) contain(() => this.apply(id, outcome, now));
+
+    const { ring, testRing } = this.state;
+    const beginsRing =
+      (!ring || testRing) && outcomes.some(([id]) => this.book.get(id)?.state === 'ringing');
+    const waitMs = Math.ceil(this.settledAt + BURST_MS - clock.uptime());
+    if (beginsRing || waitMs <= 0 || !this.poller.awaitsReplies) return this.settle(now);
+    clock.wakeIn(waitMs, this.tick);
+    this.save();
   }
 
   private readTime(): number {
@@ -169,14 +184,16 @@ export class MonitorLoop {
 
   private settle(now: number): void {
     const { clock } = this.ports;
-    const { words } = this;
     const alarms = this.book.all;
+    this.settledAt = clock.uptime();
     this.patch({ alarms: this.book.snapshot });
     if (alarms.some((alarm) => alarm.state === 'ringing')) this.patch({ testRing: null });
-    this.patch({ ring: deriveRing(this.state, words) });
 
-    const reportInMs = contain(() => this.reporter.sync(this.state, words, clock.uptime()));
-    contain(() => this.ringer.sync(this.state.ring));
+    const reportInMs = contain(() => this.reporter.sync(this.state, this.words, this.settledAt));
+    contain(() => {
+      this.patch({ ring: this.ringer.derive(this.state, this.words) });
+      this.ringer.sync(this.state.ring);
+    });
 
     const workAt = Math.min(
       this.poller.nextDueAt(),
@@ -187,14 +204,15 @@ export class MonitorLoop {
     if (wakeAt === Infinity) clock.cancelWake();
     else clock.wakeIn(Math.max(0, Math.ceil(wakeAt - clock.now())), this.tick);
 
-    this.save(alarms.some((alarm) => alarm.state !== 'off') ? Math.max(now, workAt) : null);
+    const watching = alarms.some((alarm) => alarm.state !== 'off');
+    this.timekeeper.expectWake(watching ? Math.max(now, workAt) : null);
+    this.save();
     this.publish();
   }
 
-  private save(wakeAt: number | null): void {
+  private save(): void {
     const { storage } = this;
-    const { incidents } = this.state;
-    const journal = this.timekeeper.expectWake(wakeAt, incidents, storage.hasUnsavedRecords);
+    const journal = this.timekeeper.takeJournal(this.state.incidents, storage.hasUnsavedRecords);
     if (journal) storage.putJournal(journal);
     this.saving = storage.flush().then((saved) => {
       if (saved === this.state.saveFailed) this.turn(() => this.patch({ saveFailed: !saved }));

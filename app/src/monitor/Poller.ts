@@ -1,15 +1,17 @@
 import type { Prices } from '@belfry/contract';
 
 import { isGoodPrice, marketKey, type Alarm, type FetchFailure } from '../engine/alarm';
-import { nextCheckAfter } from '../engine/schedule';
+import { nextCheckAfter, REPLY_ALLOWANCE_MS } from '../engine/schedule';
 import type { AlarmEvent } from '../engine/transition';
-import { failureOf, type PriceClient } from '../ports/PriceClient';
+import type { MonitorPorts } from '../ports/Ports';
+import { failureOf } from '../ports/PriceClient';
 import type { AlarmBook } from './AlarmBook';
 
+type Reply = Prices | FetchFailure;
 type Outcome = Extract<AlarmEvent, { type: 'price' | 'failure' }>;
 export type Outcomes = (readonly [alarmId: string, Outcome])[];
 
-function outcomeFor(symbol: string, reply: Prices | FetchFailure): Outcome {
+function outcomeFor(symbol: string, reply: Reply): Outcome {
   if (typeof reply === 'string') return { type: 'failure', failure: reply };
   const price = reply.prices[symbol];
   if (isGoodPrice(price)) return { type: 'price', price };
@@ -24,14 +26,20 @@ export class Poller {
   private readonly checkedAt = new Map<string, number>();
   /** For each alarm, the number of the latest request that brought it a price. */
   private readonly pricedBy = new Map<string, number>();
-  private readonly inFlight = new Set<Promise<void>>();
+  private readonly inFlight = new Map<number, Promise<void>>();
   private requestCount = 0;
+  /** The number of the last request made before a pause. */
+  private lastCutOff = 0;
 
   constructor(
-    private readonly client: Pick<PriceClient, 'fetchPrices'>,
+    private readonly ports: Pick<MonitorPorts, 'prices' | 'clock'>,
     private readonly book: AlarmBook,
     private readonly deliver: (outcomes: Outcomes) => void,
   ) {}
+
+  get awaitsReplies(): boolean {
+    return this.inFlight.size > 0;
+  }
 
   makeDue(id: string): void {
     this.checkedAt.delete(id);
@@ -39,6 +47,11 @@ export class Poller {
 
   makeAllDue(): void {
     this.checkedAt.clear();
+  }
+
+  /** A request that a pause cuts off is no failure, even if it ends after the pause does. */
+  notePause(): void {
+    this.lastCutOff = this.requestCount;
   }
 
   nextDueAt(): number {
@@ -57,13 +70,18 @@ export class Poller {
     }
     if (paused) return;
     for (const [exchangeId, alarms] of byExchange) {
-      const request = this.request(exchangeId, alarms).finally(() => this.inFlight.delete(request));
-      this.inFlight.add(request);
+      const number = ++this.requestCount;
+      const symbols = [...new Set(alarms.map((alarm) => alarm.symbol))];
+      const judged = this.fetch(exchangeId, symbols).then((reply) => {
+        this.inFlight.delete(number);
+        this.deliver(this.outcomesOf(reply, alarms, number));
+      });
+      this.inFlight.set(number, judged);
     }
   }
 
   async repliesIn(): Promise<void> {
-    await Promise.all(this.inFlight);
+    await Promise.all(this.inFlight.values());
   }
 
   private dueAt(alarm: Alarm): number {
@@ -72,17 +90,28 @@ export class Poller {
     return checkedAt === undefined ? -Infinity : nextCheckAfter(alarm, checkedAt);
   }
 
-  private async request(exchangeId: string, asked: readonly Alarm[]): Promise<void> {
-    const number = ++this.requestCount;
-    const symbols = [...new Set(asked.map((alarm) => alarm.symbol))];
-    const reply = await this.client.fetchPrices(exchangeId, symbols).catch(failureOf);
-    const outcomes = asked
-      .filter((alarm) => this.stillWants(alarm, number))
-      .map((alarm) => [alarm.id, outcomeFor(alarm.symbol, reply)] as const);
-    for (const [id, outcome] of outcomes) {
-      if (outcome.type === 'price') this.pricedBy.set(id, number);
+  private async fetch(exchangeId: string, symbols: readonly string[]): Promise<Reply> {
+    const { prices, clock } = this.ports;
+    const askedAt = clock.uptime();
+    try {
+      const reply = await prices.fetchPrices(exchangeId, symbols);
+      // A frozen process can be handed a reply hours late, whose prices would be stamped as new.
+      return clock.uptime() - askedAt > REPLY_ALLOWANCE_MS ? 'timeout' : reply;
+    } catch (error) {
+      return failureOf(error);
     }
-    this.deliver(outcomes);
+  }
+
+  private outcomesOf(reply: Reply, asked: readonly Alarm[], requestNumber: number): Outcomes {
+    const outcomes: Outcomes = [];
+    for (const alarm of asked) {
+      if (!this.stillWants(alarm, requestNumber)) continue;
+      const outcome = outcomeFor(alarm.symbol, reply);
+      if (outcome.type === 'price') this.pricedBy.set(alarm.id, requestNumber);
+      else if (requestNumber <= this.lastCutOff) continue;
+      outcomes.push([alarm.id, outcome]);
+    }
+    return outcomes;
   }
 
   private stillWants(asked: Alarm, requestNumber: number): boolean {

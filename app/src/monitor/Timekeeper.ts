@@ -17,6 +17,8 @@ export interface TimeReading {
 
 /** Notices a clock that was set back, and time in which the phone did not let the monitor run. */
 export class Timekeeper {
+  totalSetBackMs = 0;
+
   private aliveAt = -Infinity;
   private uptime: number | null = null;
   private wakeAt: number | null = null;
@@ -32,18 +34,28 @@ export class Timekeeper {
   read(): TimeReading {
     const now = this.clock.now();
     const uptime = this.clock.uptime();
-    const lostMs = Math.round(this.aliveAt + (uptime - (this.uptime ?? uptime)) - now);
-    const setBack = lostMs > DRIFT_MS || now < this.aliveAt;
-    const overslept = this.wakeAt !== null && now - this.wakeAt > OVERSLEPT_MS;
-    const unwatched = overslept ? { from: this.aliveAt, to: now } : null;
+    // What the clock would show had nobody set it. Across a restart, only the clock can tell.
+    const expected =
+      this.uptime === null ? Math.max(now, this.aliveAt) : this.aliveAt + uptime - this.uptime;
+    const lostMs = Math.round(expected - now);
+    const setBackMs = lostMs > DRIFT_MS || now < this.aliveAt ? lostMs : 0;
+    const overslept = this.wakeAt !== null && expected - this.wakeAt > OVERSLEPT_MS;
+    const unwatched = overslept ? { from: this.aliveAt - lostMs, to: now } : null;
     this.aliveAt = now;
     this.uptime = uptime;
-    return { now, setBackMs: setBack ? lostMs : 0, unwatched };
+    this.totalSetBackMs += setBackMs;
+    if (this.wakeAt !== null) this.wakeAt = overslept ? now : this.wakeAt - lostMs;
+    return { now, setBackMs, unwatched };
   }
 
-  /** Notes when the monitor must run next. Returns the journal if it is worth storing. */
-  expectWake(wakeAt: number | null, incidents: Incidents, writingAnyway: boolean): Journal | null {
+  /** Notes when the monitor must run next; null if it need not. */
+  expectWake(wakeAt: number | null): void {
     this.wakeAt = wakeAt;
+  }
+
+  /** The journal, if it is worth storing. */
+  takeJournal(incidents: Incidents, writingAnyway: boolean): Journal | null {
+    const { wakeAt } = this;
     const storedWakeAt = this.stored?.wakeAt ?? null;
     const lags =
       wakeAt === null || storedWakeAt === null

@@ -1,6 +1,6 @@
 import type { Alarm } from '../engine/alarm';
 import { pauseOf } from '../engine/schedule';
-import { cannotGetPrices, watchStatus } from '../engine/status';
+import { cannotGetPrices, watchStatus, type WatchStatus } from '../engine/status';
 import { describeTrace } from '../i18n/ringWording';
 import { describeStatus, standingWords } from '../i18n/statusWording';
 import type { Words } from '../i18n/words';
@@ -10,47 +10,53 @@ import type { MonitorState } from './state';
 const PATIENCE_MS = 5 * 60_000;
 const STOPPED_NOTICE = 'stopped';
 
-/** What keeps prices from arriving: the pause, and each exchange that fails. */
-function troublesOf({ alarms, network, settings }: MonitorState): Set<string> {
-  const live = [...alarms.values()].filter((alarm) => alarm.state !== 'off');
-  const pause = pauseOf(network, settings);
-  const troubles = new Set(live.filter(cannotGetPrices).map((alarm) => `at ${alarm.exchangeId}`));
-  if (pause && live.length > 0) troubles.add('paused');
-  return troubles;
-}
-
 /** Tells the user, outside the app, what is being watched and what is not. */
 export class WatchReporter {
   private words: Words | null = null;
   private watching: string | null | undefined;
-  /** When, in uptime, each trouble is to be reported; Infinity once it has been. */
-  private reportAt = new Map<string, number>();
-  /** An earlier run may have left one. */
-  private mayShowStopped = true;
+  /** When, in uptime, each alarm that gets no prices is to be reported; Infinity once it has been. */
+  private readonly reportAt = new Map<string, number>();
+  /** The cause that the warning names. Undefined while an earlier run may have left one. */
+  private warnedOf: WatchStatus['kind'] | null | undefined;
 
   constructor(private readonly notices: Notices) {}
 
+  /** Only a price ends an alarm's trouble: a network that comes and goes brings none. */
+  notePrice(alarmId: string): void {
+    this.reportAt.delete(alarmId);
+  }
+
   /** Returns how long until it must be called again. */
-  sync(state: MonitorState, words: Words, uptime: number): number {
+  sync({ alarms, network, settings }: MonitorState, words: Words, uptime: number): number {
     this.speak(words);
-    const status = watchStatus(state.alarms.values(), pauseOf(state.network, state.settings));
+    const pause = pauseOf(network, settings);
+    const status = watchStatus(alarms.values(), pause);
     const text = describeStatus(words, status);
-    const watching = status.kind === 'idle' ? null : text;
-    if (watching !== this.watching) this.notices.setWatching(watching);
-    this.watching = watching;
+    this.showWatching(status.kind === 'idle' ? null : text);
 
-    const reportAt = (trouble: string): number =>
-      this.reportAt.get(trouble) ?? uptime + PATIENCE_MS;
-    this.reportAt = new Map([...troublesOf(state)].map((trouble) => [trouble, reportAt(trouble)]));
-    if (this.mayShowStopped && ![...this.reportAt.values()].includes(Infinity)) {
-      this.notices.dismiss(STOPPED_NOTICE);
-      this.mayShowStopped = false;
+    for (const alarm of alarms.values()) {
+      const troubled = pause !== null || cannotGetPrices(alarm);
+      if (troubled && !this.reportAt.has(alarm.id))
+        this.reportAt.set(alarm.id, uptime + PATIENCE_MS);
     }
-    if (status.kind === 'offline' && state.settings.hideOfflineNotice) return Infinity;
+    const hidden = pause === 'offline' && settings.hideOfflineNotice;
+    for (const id of this.reportAt.keys()) {
+      if (hidden || (alarms.get(id)?.state ?? 'off') === 'off') this.reportAt.delete(id);
+    }
 
-    if (Math.min(...this.reportAt.values()) <= uptime) {
-      for (const trouble of this.reportAt.keys()) this.reportAt.set(trouble, Infinity);
-      this.postStopped(words, text);
+    const times = [...this.reportAt.values()];
+    if (this.warnedOf !== null && !times.includes(Infinity)) {
+      this.notices.dismiss(STOPPED_NOTICE);
+      this.warnedOf = null;
+    }
+    // Whatever is left is about to get a price, or to fail again.
+    if (status.kind === 'watching') return Infinity;
+    const due = Math.min(...times) <= uptime;
+    if (due) for (const id of this.reportAt.keys()) this.reportAt.set(id, Infinity);
+    const namesEndedPause = this.warnedOf && this.warnedOf !== 'failing' && this.warnedOf !== pause;
+    if (due || namesEndedPause) {
+      this.postStopped(words, text, !due);
+      this.warnedOf = status.kind;
     }
     return Math.min(...this.reportAt.values()) - uptime;
   }
@@ -58,7 +64,9 @@ export class WatchReporter {
   /** For when the alarms could not even be loaded. */
   reportNotStarted(words: Words, reason: string): void {
     this.speak(words);
-    this.postStopped(words, reason);
+    // Not null, which would let the phone stop the service that is to try again.
+    this.showWatching(describeStatus(words, { kind: 'idle', count: 0 }));
+    this.postStopped(words, reason, false);
   }
 
   reportUnreadable(words: Words, count: number): void {
@@ -76,14 +84,13 @@ export class WatchReporter {
     this.notices.post({ id: `trace:${alarm.id}`, ...trace, silent: true });
   }
 
-  private postStopped(words: Words, body: string): void {
-    this.notices.post({
-      id: STOPPED_NOTICE,
-      title: words.t('notice.stopped'),
-      body,
-      silent: false,
-    });
-    this.mayShowStopped = true;
+  private showWatching(text: string | null): void {
+    if (text !== this.watching) this.notices.setWatching(text);
+    this.watching = text;
+  }
+
+  private postStopped(words: Words, body: string, silent: boolean): void {
+    this.notices.post({ id: STOPPED_NOTICE, title: words.t('notice.stopped'), body, silent });
   }
 
   private speak(words: Words): void {

@@ -35,18 +35,24 @@ export class RingtoneLibrary {
   async remove(uri: string): Promise<void> {
     this.monitor.removeRingtone(uri);
     // Until then, a restart would bring back alarms that still need the file.
-    if (await this.monitor.saved()) await this.device.discard(uri);
+    if (await this.monitor.saved()) await this.discardUnlessKept(uri);
   }
 
   private async admit(ringtone: Ringtone, refusal: Refusal): Promise<Addition> {
     const { uri } = ringtone;
-    if (await this.device.canPlay(uri)) {
+    if (await this.device.canPlay(uri).catch(() => false)) {
       this.monitor.addRingtone(ringtone);
       return { uri };
     }
-    const { ringtones } = this.monitor.store.getState().settings;
-    if (!ringtones.some((kept) => kept.uri === uri)) await this.device.discard(uri);
+    await this.discardUnlessKept(uri);
     return { refusal };
+  }
+
+  /** The same sound always gets the same URI, so the list may hold it from another pick. */
+  private async discardUnlessKept(uri: string): Promise<void> {
+    const { ringtones } = this.monitor.store.getState().settings;
+    if (ringtones.some((kept) => kept.uri === uri)) return;
+    await this.device.discard(uri).catch(console.error);
   }
 
   private attempt(add: () => Promise<Addition>): Promise<Addition> {

@@ -2,40 +2,41 @@ import type { Alarm } from '../engine/alarm';
 import type { Settings } from '../engine/settings';
 import { reopenWindow } from '../engine/window';
 import type { BackupFile, KeyValueStore } from '../ports/Storage';
-import { alarmKey, CACHE_PREFIX, FORMAT_VERSION, JOURNAL_KEY, SETTINGS_KEY } from './keys';
+import { Backup } from './Backup';
+import { alarmKey, CACHE_PREFIX, JOURNAL_KEY, SETTINGS_KEY } from './keys';
 import { loadRecords } from './loadRecords';
-import { alarmRecord, encode, journalRecord, settingsRecord, type Journal } from './records';
+import {
+  ALARM_FIELDS,
+  alarmRecord,
+  encode,
+  journalRecord,
+  settingsRecord,
+  type Journal,
+} from './records';
 import { SampleStore } from './SampleStore';
 
-type Field = keyof Alarm;
-
 /** Saved as samples, and read back from them, so that a quiet tick rewrites no record. */
-const QUOTE_FIELDS = new Set<Field>(['lastPrice', 'previousPrice', 'lastFetchAt']);
-/** Not worth rewriting the whole backup for. */
-const PASSING_FIELDS = new Set<Field>([
-  'lastError',
-  'failureCount',
-  'furthestPrice',
-  'windowStart',
-  'windowReady',
-  'spentRanges',
-]);
+const QUOTE_FIELDS: (keyof Alarm)[] = ['lastPrice', 'previousPrice', 'lastFetchAt'];
+const RECORD_FIELDS = ALARM_FIELDS.filter((field) => !QUOTE_FIELDS.includes(field));
+
+function sameRecord(a: Alarm, b: Alarm): boolean {
+  for (const field of RECORD_FIELDS) if (a[field] !== b[field]) return false;
+  return true;
+}
 
 /** Takes changes at once, and writes them in order. What fails stays queued for the next flush. */
 export class AlarmStorage {
   readonly samples: SampleStore;
+  readonly backup: Backup;
   private readonly store: KeyValueStore;
-  private readonly backup: BackupFile;
   /** Null removes the key. */
   private pending = new Map<string, string | null>();
-  private texts = new Map<string, string>();
-  private backupIsStale = false;
   private queue: Promise<unknown> = Promise.resolve();
   private nextFlush: Promise<boolean> | null = null;
 
   constructor(store: KeyValueStore, backup: BackupFile) {
     this.store = store;
-    this.backup = backup;
+    this.backup = new Backup(backup);
     this.samples = new SampleStore(store);
   }
 
@@ -44,13 +45,12 @@ export class AlarmStorage {
   }
 
   async load(now: number): Promise<{ alarms: Alarm[]; settings: Settings; journal: Journal }> {
-    const loaded = await loadRecords(this.store, this.backup, now);
+    const loaded = await loadRecords(this.store, this.backup.file, now);
     await this.samples.load(loaded.alarms, loaded.allKeys);
     this.pending = loaded.repairs;
-    this.texts = loaded.texts;
-    this.backupIsStale = this.backupText() !== loaded.backupText;
+    this.backup.open(loaded.texts, loaded.backupText);
     const alarms = loaded.alarms.map((stored) => {
-      const alarm = reopenWindow(stored, this.samples.seriesOf(stored.id)!);
+      const alarm = reopenWindow(stored, this.samples.seriesOf(stored.id)!, now);
       this.putAlarm(alarm, stored);
       return alarm;
     });
@@ -59,20 +59,19 @@ export class AlarmStorage {
 
   putAlarm(alarm: Alarm, before?: Alarm): void {
     this.samples.markChanged(alarm);
-    const changed = (Object.keys(alarm) as Field[]).filter(
-      (field) => alarm[field] !== before?.[field] && !QUOTE_FIELDS.has(field),
-    );
-    if (changed.length === 0) return;
-    const lasting = changed.some((field) => !PASSING_FIELDS.has(field));
-    this.put(alarmKey(alarm.id), encode(alarmRecord, alarm), lasting);
+    this.backup.earnAllowance();
+    if (before && sameRecord(alarm, before)) return;
+    this.put(alarmKey(alarm.id), encode(alarmRecord, alarm));
   }
 
   removeAlarm(id: string): void {
-    this.put(alarmKey(id), null, true);
+    this.put(alarmKey(id), null);
+    this.backup.hurry();
   }
 
   putSettings(settings: Settings): void {
-    this.put(SETTINGS_KEY, encode(settingsRecord, settings), true);
+    this.put(SETTINGS_KEY, encode(settingsRecord, settings));
+    this.backup.hurry();
   }
 
   putJournal(journal: Journal): void {
@@ -83,21 +82,25 @@ export class AlarmStorage {
   flush(): Promise<boolean> {
     this.queue = this.nextFlush ??= this.queue.then(async () => {
       this.nextFlush = null;
-      const saved = await this.writeRecords();
-      if (!saved) return false;
-      await this.writeBackup();
-      // A long window yields to a newer change, whose flush carries on with it.
-      while ((await this.samples.write()) && !this.nextFlush);
+      if (!(await this.writeRecords())) return false;
+      await this.backup.write();
+      await this.writeSamples();
       return true;
     });
     return this.nextFlush;
   }
 
-  private put(key: string, text: string | null, lasting: boolean): void {
+  private put(key: string, text: string | null): void {
     this.pending.set(key, text);
-    if (text === null) this.texts.delete(key);
-    else this.texts.set(key, text);
-    this.backupIsStale ||= lasting;
+    this.backup.put(key, text);
+  }
+
+  private async writeSamples(): Promise<void> {
+    // A sample saved ahead of the firing that it caused would bury the move after a kill.
+    while (!this.hasUnsavedRecords && (await this.samples.write())) {
+      // A long window yields to a newer change, whose flush carries on with it.
+      if (this.nextFlush) return;
+    }
   }
 
   private async writeRecords(): Promise<boolean> {
@@ -131,20 +134,5 @@ export class AlarmStorage {
     const keys = (await this.store.getAllKeys()).filter((key) => key.startsWith(CACHE_PREFIX));
     if (keys.length > 0) await this.store.multiRemove(keys);
     return keys.length > 0;
-  }
-
-  private async writeBackup(): Promise<void> {
-    if (!this.backupIsStale) return;
-    this.backupIsStale = false;
-    try {
-      await this.backup.write(this.backupText());
-    } catch {
-      this.backupIsStale = true;
-    }
-  }
-
-  private backupText(): string {
-    const records = [...this.texts].map(([key, text]) => `${JSON.stringify(key)}:${text}`);
-    return `{"format":${FORMAT_VERSION},"records":{${records.sort().join(',')}}}`;
   }
 }

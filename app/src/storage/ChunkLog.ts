@@ -40,7 +40,9 @@ function decodeInto(times: number[], prices: number[], text: string | null, mark
 /** Maps one alarm's samples onto small stored chunks, so that a tick rewrites only the newest. */
 export class ChunkLog {
   readonly series: SampleSeries;
-  private readonly alarmId: string;
+  readonly alarmId: string;
+  /** Stored with the samples, so that they never serve another market. */
+  market: string;
   private readonly chunks: Chunk[];
   private readonly unsaved = new Set<Chunk>();
   private evicted = false;
@@ -49,8 +51,9 @@ export class ChunkLog {
   constructor(alarm: Alarm, stored: readonly StoredChunk[] = []) {
     const times: number[] = [];
     const prices: number[] = [];
-    for (const { text } of stored) decodeInto(times, prices, text, marketKey(alarm));
     this.alarmId = alarm.id;
+    this.market = marketKey(alarm);
+    for (const { text } of stored) decodeInto(times, prices, text, this.market);
     this.series = SampleSeries.from(times, prices);
     this.chunks = stored.map(({ from }, at) => ({ from, until: stored[at + 1]?.from ?? Infinity }));
   }
@@ -76,11 +79,11 @@ export class ChunkLog {
   }
 
   /** The next entries to write. Once they are, `confirm` gives the number still unsaved. */
-  nextWrite(market: string): { entries: [string, string][]; confirm: () => number } {
+  nextWrite(): { entries: [string, string][]; confirm: () => number } {
     this.evicted = false;
     const batch = [...this.unsaved].sort((a, b) => b.from - a.from).slice(0, CHUNKS_PER_WRITE);
     return {
-      entries: batch.map((chunk) => [this.keyOf(chunk), this.encode(chunk, market)]),
+      entries: batch.map((chunk) => [this.keyOf(chunk), this.encode(chunk)]),
       confirm: () => {
         for (const chunk of batch) this.unsaved.delete(chunk);
         return this.unsaved.size;
@@ -107,10 +110,10 @@ export class ChunkLog {
     }
   }
 
-  private encode({ from, until }: Chunk, market: string): string {
+  private encode({ from, until }: Chunk): string {
     const { times, prices } = this.series;
     const end = this.series.indexFrom(until);
-    const values: (string | number)[] = [market];
+    const values: (string | number)[] = [this.market];
     let previous = 0;
     for (let index = this.series.indexFrom(from); index < end; index += 1) {
       values.push(times[index]! - previous, prices[index]!);

@@ -11,8 +11,7 @@ const CHUNKS_PER_READ = 500;
 export class SampleStore {
   private readonly store: KeyValueStore;
   private readonly logs = new Map<string, ChunkLog>();
-  /** Each changed log, with its alarm's market. */
-  private changed = new Map<ChunkLog, string>();
+  private readonly changed = new Set<ChunkLog>();
   private readonly unwantedKeys = new Set<string>();
 
   constructor(store: KeyValueStore) {
@@ -67,29 +66,30 @@ export class SampleStore {
 
   markChanged(alarm: Alarm): void {
     const log = this.logs.get(alarm.id);
-    if (log) this.changed.set(log, marketKey(alarm));
+    if (!log) return;
+    log.market = marketKey(alarm);
+    this.changed.add(log);
   }
 
   /** Resolves to whether there is more to write. What fails is tried again at the next sample. */
   async write(): Promise<boolean> {
     const changed = [...this.changed];
-    this.changed = new Map();
-    for (const [log] of changed) this.discard(log.reconcile());
-    const writes = changed.map(([log, market]) => log.nextWrite(market));
+    this.changed.clear();
+    for (const log of changed) this.discard(log.reconcile());
+    const writes = changed.map((log) => log.nextWrite());
     const entries = writes.flatMap((write) => write.entries);
     for (const [key] of entries) this.unwantedKeys.delete(key);
 
-    await this.removeUnwanted();
-    if (entries.length === 0) return false;
+    // A chunk that should be gone could overlap a new one, and be read in its place.
+    if (!(await this.removeUnwanted()) || entries.length === 0) return false;
     try {
       await this.store.multiSet(entries);
     } catch {
       return false;
     }
-    const attached = new Set(this.logs.values());
-    changed.forEach(([log, market], index) => {
-      if (!attached.has(log) || this.changed.has(log)) return;
-      if (writes[index]!.confirm() > 0) this.changed.set(log, market);
+    changed.forEach((log, index) => {
+      if (this.logs.get(log.alarmId) !== log || this.changed.has(log)) return;
+      if (writes[index]!.confirm() > 0) this.changed.add(log);
     });
     return this.changed.size > 0;
   }
@@ -97,7 +97,11 @@ export class SampleStore {
   /** Frees the room of the largest stored window. False when there is nothing more to free. */
   async makeWay(): Promise<boolean> {
     const [largest] = [...this.logs.values()].sort((a, b) => b.footprint - a.footprint);
-    if (this.unwantedKeys.size === 0 && largest?.footprint) this.discard(largest.evict());
+    if (this.unwantedKeys.size === 0 && largest?.footprint) {
+      this.discard(largest.evict());
+      // The fault may pass long before the alarm's next sample.
+      this.changed.add(largest);
+    }
     return this.unwantedKeys.size > 0 && this.removeUnwanted();
   }
 

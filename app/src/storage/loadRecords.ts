@@ -56,7 +56,9 @@ export async function loadRecords(
     return null;
   });
   const backup = decode(backupRecord, backupText);
-  if (Number(format ?? backup?.format) > FORMAT_VERSION) throw new NewerFormatError();
+  if ([format, backup?.format].some((version) => Number(version) > FORMAT_VERSION)) {
+    throw new NewerFormatError();
+  }
 
   const journal = decode(journalRecord, stored.get(JOURNAL_KEY));
   const incidents = { ...(journal?.incidents ?? NO_INCIDENTS) };

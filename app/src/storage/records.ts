@@ -20,71 +20,75 @@ const firedReason = z.object({
   move: z.object({ from: price, spanSec: z.number() }).nullable(),
 });
 
-export const alarmRecord: z.ZodType<Alarm> = z
-  .object({
-    id: z.string().min(1),
-    position: z.int(),
-    state: z.enum(ALARM_STATES),
+export const draftRecord = z.object({
+  exchangeId: z.string(),
+  exchangeName: z.string(),
+  symbol: z.string(),
+  pairBase: z.string(),
+  pairQuote: z.string(),
+  marketKind: z.enum(MARKET_KINDS),
+  expiry: time.nullable(),
+  strike: z.number().nullable(),
+  optionSide: z.enum(['call', 'put']).nullable(),
+  priceUnit: z.string(),
 
-    exchangeId: z.string(),
-    exchangeName: z.string(),
-    symbol: z.string(),
-    pairBase: z.string(),
-    pairQuote: z.string(),
-    marketKind: z.enum(MARKET_KINDS),
-    expiry: time.nullable(),
-    strike: z.number().nullable(),
-    optionSide: z.enum(['call', 'put']).nullable(),
-    priceUnit: z.string(),
+  type: z.enum(['hit', 'change']),
+  upperLimit: z.number().nullable(),
+  lowerLimit: z.number().nullable(),
+  changeMode: z.enum(['amount', 'percent']).nullable(),
+  changeThreshold: z.number().nullable(),
+  timeFrameSec: z.number().nullable(),
+  updateIntervalSec: z.number(),
+  soundOverride: z.boolean().nullable(),
+  vibrateOverride: z.boolean().nullable(),
+  ringtoneUri: z.string().nullable(),
+  snoozeOnRetrace: z.boolean(),
+  retracePercent: z.number(),
+  autoSnoozeMin: z.number().nullable(),
+  note: z.string(),
+});
 
-    type: z.enum(['hit', 'change']),
-    upperLimit: z.number().nullable(),
-    lowerLimit: z.number().nullable(),
-    changeMode: z.enum(['amount', 'percent']).nullable(),
-    changeThreshold: z.number().nullable(),
-    timeFrameSec: z.number().nullable(),
-    updateIntervalSec: z.number(),
-    soundOverride: z.boolean().nullable(),
-    vibrateOverride: z.boolean().nullable(),
-    ringtoneUri: z.string().nullable(),
-    snoozeOnRetrace: z.boolean(),
-    retracePercent: z.number(),
-    autoSnoozeMin: z.number().nullable(),
-    note: z.string(),
+const alarmFields = draftRecord.extend({
+  id: z.string().min(1),
+  position: z.int(),
+  state: z.enum(ALARM_STATES),
+  snoozeUntil: time.nullable(),
+  lastPrice: price.nullable(),
+  previousPrice: price.nullable(),
+  lastFetchAt: time.nullable(),
+  lastError: z.enum(FETCH_FAILURES).nullable(),
+  failureCount: z.int().nonnegative(),
 
-    snoozeUntil: time.nullable(),
-    lastPrice: price.nullable(),
-    previousPrice: price.nullable(),
-    lastFetchAt: time.nullable(),
-    lastError: z.enum(FETCH_FAILURES).nullable(),
-    failureCount: z.int().nonnegative(),
+  firedAt: time.nullable(),
+  firedReason: firedReason.nullable(),
+  furthestPrice: price.nullable(),
+  firingCount: z.int().nonnegative(),
+  pastRings: z.array(
+    z.object({
+      firedAt: time,
+      reason: firedReason,
+      furthestPrice: price,
+      endedAt: time,
+      ending: z.enum(RING_ENDINGS),
+    }),
+  ),
 
-    firedAt: time.nullable(),
-    firedReason: firedReason.nullable(),
-    furthestPrice: price.nullable(),
-    firingCount: z.int().nonnegative(),
-    pastRings: z.array(
-      z.object({
-        firedAt: time,
-        reason: firedReason,
-        furthestPrice: price,
-        endedAt: time,
-        ending: z.enum(RING_ENDINGS),
-      }),
-    ),
+  windowStart: time.nullable(),
+  windowReady: z.boolean(),
+  frozen: z.object({ baseline: z.object({ at: time, price }), since: time }).nullable(),
+  spentRanges: z.array(timeRange),
 
-    windowStart: time.nullable(),
-    windowReady: z.boolean(),
-    frozen: z.object({ baseline: z.object({ at: time, price }), since: time }).nullable(),
-    spentRanges: z.array(timeRange),
+  createdAt: time,
+  updatedAt: time,
+});
 
-    createdAt: time,
-    updatedAt: time,
-  })
+export const ALARM_FIELDS = alarmFields.keyof().options;
+
+export const alarmRecord: z.ZodType<Alarm> = alarmFields
   .refine(isValid)
   .refine((alarm) => alarm.state !== 'ringing' || (alarm.firedAt !== null && alarm.firedReason));
 
-export const settingsRecord: z.ZodType<Settings> = z.object({
+export const settingsRecord = z.object({
   soundOn: z.boolean(),
   vibrateOn: z.boolean(),
   ringtoneUri: z.string().nullable(),
@@ -98,7 +102,7 @@ export const settingsRecord: z.ZodType<Settings> = z.object({
   rearmChangeAlarms: z.boolean(),
   locale: z.string(),
   theme: z.enum(THEME_CHOICES),
-});
+}) satisfies z.ZodType<Settings>;
 
 const incidents = z.object({
   /** When the phone kept Belfry from watching. */
