@@ -1,0 +1,11 @@
+import { File, Paths } from 'expo-file-system';
+
+/** A new object each time, because `move` repoints the one that it is called on. */
+export const documentFile = (name: string): File => new File(Paths.document, name);
+
+/** Never leaves a half-written file under the name, though it may leave none. */
+export async function writeWhole(name: string, content: string | Uint8Array): Promise<void> {
+  const part = documentFile(`${name}.part`);
+  part.write(content);
+  await part.move(documentFile(name), { overwrite: true });
+}
