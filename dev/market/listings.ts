@@ -1,4 +1,5 @@
 import type { Exchange } from '@belfry/contract';
+import type { ExchangeId } from '@belfry/server/exchanges/catalogue';
 import type { Listing } from '@belfry/server/source';
 
 export interface SeededListing {
@@ -35,6 +36,19 @@ const DOLLARS: Record<string, number> = {
   EUR: 1.09,
   GBP: 1.28,
   JPY: 0.0066,
+  AUD: 0.66,
+  BRL: 0.18,
+  INR: 0.0117,
+  KRW: 0.00072,
+  TRY: 0.024,
+};
+const HOME_MARKETS: Record<string, ExchangeId[]> = {
+  AUD: ['btcmarkets', 'coinspot', 'independentreserve'],
+  BRL: ['foxbit', 'mercado'],
+  INR: ['bitbns', 'coindcx', 'zebpay'],
+  JPY: ['bitbank', 'bitflyer', 'bittrade', 'btcbox', 'coincheck', 'gmocoin', 'zaif'],
+  KRW: ['bithumb', 'coinone', 'korbit', 'upbit'],
+  TRY: ['btcturk', 'paribu'],
 };
 
 const STRIKE_STEPS = { BTC: 1000, ETH: 50 };
@@ -106,6 +120,11 @@ function dated(months: number, withOptions: boolean): SeededListing[] {
   );
 }
 
+function fiatQuotes(id: string): string[] {
+  const home = Object.entries(HOME_MARKETS).find(([, ids]) => ids.some((each) => each === id));
+  return home ? [home[0]] : ['USD', 'EUR', 'GBP', 'JPY'];
+}
+
 const OPTION_MONTHS: Record<string, number> = { deribit: 12, bybit: 2, okx: 2 };
 
 /** Believable markets for an exchange of this kind. */
@@ -113,7 +132,7 @@ export function listingsOf({ id, category }: Exchange): SeededListing[] {
   const contracts = (): SeededListing[] => dated(OPTION_MONTHS[id] ?? 3, id in OPTION_MONTHS);
   switch (category) {
     case 'fiat':
-      return outright(MAJORS, ['USD', 'EUR', 'GBP', 'JPY'], 'spot');
+      return outright(MAJORS, fiatQuotes(id), 'spot');
     case 'altcoin':
       return [
         ...outright({ ...MAJORS, ...MINORS }, ['USDT', 'BTC'], 'spot'),
