@@ -2,14 +2,15 @@ import { parseArgs } from 'node:util';
 
 import pMap from 'p-map';
 
+import { runCommand } from '../virtual/command';
 import { checkRecording } from './checkRecording';
 import { readRecordings } from './recordings';
-import { runCommand } from './runCommand';
 
 const NOTES_SHOWN = 5;
 
-runCommand(async () => {
+runCommand(async (args) => {
   const { positionals, values } = parseArgs({
+    args,
     allowPositionals: true,
     options: { at: { type: 'string' } },
   });
@@ -35,5 +36,5 @@ runCommand(async () => {
   );
   const summary = Object.entries(counts).map(([result, count]) => `${count} ${result}`);
   console.log(`${summary.join(', ')}; ${prices} prices matched.`);
-  if (counts.wrong > 0 || counts.ok === 0) process.exitCode = 1;
+  return counts.wrong === 0 && counts.ok > 0;
 });

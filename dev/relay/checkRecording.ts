@@ -40,8 +40,11 @@ async function mismatches(
 
 /** Runs the production routes and sources on one recording, with the clock starting at `startAt`. */
 export async function checkRecording(recording: Recording, startAt: number): Promise<Verdict> {
+  const requests: { url: string; recorded: boolean }[] = [];
   // A relay each, since twins share URLs but not always bodies.
-  const relay = await startRelay(recording.routes);
+  const relay = await startRelay(recording.routes, {
+    onRequest: (url, recorded) => requests.push({ url, recorded }),
+  });
   const sources = liveSources({ fetch, relayUrl: relay.url });
   const offset = startAt - Date.now();
   const server = await buildServer(sources, {
@@ -54,9 +57,9 @@ export async function checkRecording(recording: Recording, startAt: number): Pro
     }
     const wrong = await mismatches(server, recording);
     if (wrong.length === 0) return { result: 'ok', notes: [] };
-    const missed = relay.requests.filter(({ recorded }) => !recorded);
+    const missed = requests.filter(({ recorded }) => !recorded);
     const notes = missed.map(({ url }) => `no reply for ${url}`);
-    return missed.length > 0 && missed.length === relay.requests.length
+    return missed.length > 0 && missed.length === requests.length
       ? { result: 'unrecorded', notes }
       : { result: 'wrong', notes: [...wrong, ...notes] };
   } finally {

@@ -1,11 +1,12 @@
 import { parseArgs } from 'node:util';
 
+import { runCommand } from '../virtual/command';
 import { readRecordings } from './recordings';
-import { runCommand } from './runCommand';
 import { startRelay } from './startRelay';
 
-runCommand(async () => {
+runCommand(async (args) => {
   const { positionals, values } = parseArgs({
+    args,
     allowPositionals: true,
     options: { port: { type: 'string', default: '0' } },
   });
@@ -14,7 +15,8 @@ runCommand(async () => {
 
   const recordings = await readRecordings(path);
   const routes = recordings.flatMap((recording) => recording.routes);
-  const { url } = await startRelay(routes, Number(values.port));
+  const { url } = await startRelay(routes, { port: Number(values.port) });
   console.log(`Playing ${recordings.length} recordings at ${url}`);
   console.log(`Run the proxy on them with: EXCHANGE_RELAY_URL=${url} npm start -w server`);
+  return true;
 });

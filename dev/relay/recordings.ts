@@ -1,7 +1,9 @@
-import { readdir, readFile, stat } from 'node:fs/promises';
-import { join } from 'node:path';
+import { readdir, stat } from 'node:fs/promises';
+import { resolve } from 'node:path';
 
 import { z } from 'zod';
+
+import { readJsonFile } from '../virtual/command';
 
 const recordingSchema = z.object({
   exchange: z.string(),
@@ -19,19 +21,11 @@ const recordingSchema = z.object({
 export type Recording = z.infer<typeof recordingSchema>;
 export type Route = Recording['routes'][number];
 
-async function readRecording(file: string): Promise<Recording> {
-  try {
-    return recordingSchema.parse(JSON.parse(await readFile(file, 'utf8')));
-  } catch (error) {
-    const why = error instanceof z.ZodError ? z.prettifyError(error) : String(error);
-    throw new Error(`${file} is not a recording.\n${why}`);
-  }
-}
-
 /** One file, or every .json file in a folder, in order of name. */
-export async function readRecordings(path: string): Promise<Recording[]> {
-  if ((await stat(path)).isFile()) return [await readRecording(path)];
+export async function readRecordings(given: string): Promise<Recording[]> {
+  const path = resolve(process.env.INIT_CWD ?? '.', given);
+  if ((await stat(path)).isFile()) return [await readJsonFile(path, recordingSchema)];
   const names = (await readdir(path)).filter((name) => name.endsWith('.json')).sort();
-  if (names.length === 0) throw new Error(`${path} holds no .json recordings.`);
-  return Promise.all(names.map((name) => readRecording(join(path, name))));
+  if (names.length === 0) throw new Error(`${given} holds no .json recordings.`);
+  return Promise.all(names.map((name) => readJsonFile(resolve(path, name), recordingSchema)));
 }

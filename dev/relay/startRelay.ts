@@ -7,9 +7,13 @@ import type { Route } from './recordings';
 
 export interface Relay {
   url: string;
-  /** Each exchange URL asked for, and whether a route answered it. */
-  requests: { url: string; recorded: boolean }[];
   close(): void;
+}
+
+interface RelayOptions {
+  port?: number;
+  /** Hears each exchange URL asked for, and whether a route has it. The reply waits for it. */
+  onRequest?: (url: string, recorded: boolean) => unknown;
 }
 
 /** A URL with a query arrives wholly percent-encoded, and any other as it is. */
@@ -22,24 +26,26 @@ function targetOf(path: string): string {
  * Plays recorded replies on loopback, and forwards nothing. The longest prefix wins, and among
  * equals the first. It uses no router, which would merge the slashes in a URL.
  */
-export async function startRelay(routes: readonly Route[], port = 0): Promise<Relay> {
+export async function startRelay(
+  routes: readonly Route[],
+  { port = 0, onRequest }: RelayOptions = {},
+): Promise<Relay> {
   const replies = routes
     .map(({ body, ...route }) => ({
       ...route,
       body: typeof body === 'string' ? body : JSON.stringify(body),
     }))
     .sort((a, b) => b.urlPrefix.length - a.urlPrefix.length);
-  const requests: Relay['requests'] = [];
 
   const server = createServer((request, response) => {
     text(request)
-      .then((sent) => {
+      .then(async (sent) => {
         const url = targetOf(request.url ?? '/');
         const reply = replies.find(
           ({ urlPrefix, method = request.method, bodyIncludes = '' }) =>
             url.startsWith(urlPrefix) && method === request.method && sent.includes(bodyIncludes),
         );
-        requests.push({ url, recorded: reply !== undefined });
+        await onRequest?.(url, reply !== undefined);
         response.writeHead(reply ? (reply.status ?? 200) : 404, { 'content-type': 'text/plain' });
         response.end(reply ? reply.body : 'Not recorded');
       })
@@ -49,7 +55,6 @@ export async function startRelay(routes: readonly Route[], port = 0): Promise<Re
 
   return {
     url: `http://127.0.0.1:${(server.address() as AddressInfo).port}`,
-    requests,
     close: () => server.close().closeAllConnections(),
   };
 }

@@ -2,8 +2,8 @@ import closeWithGrace from 'close-with-grace';
 import { pino } from 'pino';
 
 import { liveSources } from './exchanges/liveSources';
-import { DEADLINE_MS } from './feeds/timing';
 import { buildServer } from './http/buildServer';
+import { LONGEST_DRAIN_MS } from './http/drain';
 import { readSettings } from './settings';
 
 const log = pino();
@@ -15,8 +15,7 @@ try {
     rateLimitPerMinute: settings.RATE_LIMIT_PER_MINUTE,
     trustProxy: settings.TRUST_PROXY,
   });
-  // Long enough for every request under way to get its answer.
-  closeWithGrace({ delay: DEADLINE_MS + 1500, logger: log }, async ({ err, signal }) => {
+  closeWithGrace({ delay: LONGEST_DRAIN_MS + 500, logger: log }, async ({ err, signal }) => {
     log[err ? 'fatal' : 'info']({ err, signal }, 'shutting down');
     await server.close();
   });

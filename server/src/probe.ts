@@ -5,6 +5,7 @@ import { liveSources } from './exchanges/liveSources';
 import { Feeds } from './feeds/Feeds';
 import { probeExchange } from './probeExchange';
 import { readSettings } from './settings';
+import { exchangeIdOf } from './source';
 
 async function probe(asked: string[]): Promise<boolean> {
   const sources = liveSources({ fetch, relayUrl: readSettings(process.env).EXCHANGE_RELAY_URL });
@@ -37,7 +38,7 @@ async function probe(asked: string[]): Promise<boolean> {
 }
 
 try {
-  const allWell = await probe(process.argv.slice(2).map((id) => id.trim().toLowerCase()));
+  const allWell = await probe(process.argv.slice(2).map(exchangeIdOf));
   process.exitCode = allWell ? 0 : 1;
 } catch (error) {
   console.error(error instanceof Error ? error.message : error);

@@ -10,7 +10,7 @@ const trustedPeer = z.union([
 
 const settingsSchema = z.object({
   PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
-  HOST: z.string().default('localhost'),
+  HOST: z.string().default('127.0.0.1'),
   // A phone with alarms on 90 exchanges at 10 s makes 540, and a usual one 6.
   RATE_LIMIT_PER_MINUTE: z.coerce.number().int().positive().default(6000),
   TRUST_PROXY: z

@@ -35,3 +35,6 @@ export interface Section {
 export interface Source extends Exchange {
   sections: Section[];
 }
+
+/** An id as someone typed it, in the catalogue's spelling. */
+export const exchangeIdOf = (typed: string): string => typed.trim().toLowerCase();

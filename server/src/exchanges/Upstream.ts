@@ -1,8 +1,13 @@
+import getStream, { MaxBufferError } from 'get-stream';
+
 import { Fault } from '../Fault';
 
 /** Lists are large, and nobody waits for any but the first. */
 export const LIST_TIMEOUT_MS = 20_000;
 export const PRICE_TIMEOUT_MS = 7000;
+
+/** Several times the longest list of markets. */
+const MAX_REPLY_CHARACTERS = 64 * 2 ** 20;
 
 const DEFAULT_PAUSE_SEC = 10;
 const LONGEST_PAUSE_SEC = 300;
@@ -18,9 +23,9 @@ export interface Outgoing extends Pick<RequestInit, 'method' | 'headers' | 'body
   timeout: number;
 }
 
-/** The way out to one exchange. Every request takes it, whether ccxt made it or an adapter. */
+/** The way out to the exchanges. Every request takes it, whether ccxt made it or an adapter. */
 export class Upstream {
-  /** By host, since an exchange's spot and futures hosts count their requests apart. */
+  /** By host, which is what counts requests: an exchange may have several, or share one. */
   private readonly pausedUntil = new Map<string, number>();
 
   constructor(private readonly network: Network) {}
@@ -37,12 +42,16 @@ export class Upstream {
       const { signal } = abort;
       const init: RequestInit = { method, headers, body, signal, redirect: 'error' };
       const response = await this.network.fetch(this.route(url), init);
-      const text = await response.text();
       if (!response.ok) throw this.refusal(url, response);
-      return text;
+      if (!response.body) throw new Fault('bad_reply', `No body from ${url}`);
+      return await getStream(response.body, { maxBuffer: MAX_REPLY_CHARACTERS });
     } catch (error) {
+      const timedOut = abort.signal.aborted;
+      // Frees the connection of a body that was left unread.
+      abort.abort();
       if (error instanceof Fault) throw error;
-      if (abort.signal.aborted) throw new Fault('timeout', `No answer from ${url}`);
+      if (error instanceof MaxBufferError) throw new Fault('bad_reply', `Too much from ${url}`);
+      if (timedOut) throw new Fault('timeout', `No answer from ${url}`);
       throw new Fault('unavailable', error instanceof Error ? (error.cause ?? error) : error);
     } finally {
       clearTimeout(timer);

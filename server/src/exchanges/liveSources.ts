@@ -22,9 +22,10 @@ const ADAPTERS = {
 const hasAdapter = (id: ExchangeId): id is keyof typeof ADAPTERS => id in ADAPTERS;
 
 /** The real exchanges. Nothing is fetched until one is asked for. */
-export const liveSources = (network: Network): Source[] =>
-  CATALOGUE.map(({ id, name, category }) => {
-    const upstream = new Upstream(network);
+export function liveSources(network: Network): Source[] {
+  const upstream = new Upstream(network);
+  return CATALOGUE.map(({ id, name, category }) => {
     const sections = hasAdapter(id) ? ADAPTERS[id](upstream) : ccxtSections(id, upstream);
     return { id, name, category, sections };
   });
+}

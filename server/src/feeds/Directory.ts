@@ -48,7 +48,11 @@ export class Directory {
     return market && market.expiresAt > this.context.now() ? market : 'unlisted';
   }
 
-  /** A market that has lost its price may have been delisted. */
+  notePriced(symbol: string): void {
+    this.checked.delete(symbol);
+  }
+
+  /** The market may have been delisted, or a new listing may have made the ticker unreadable. */
   noteUnpriced(symbol: string): void {
     if (this.checked.get(symbol) || this.list.recent(RECHECK_MS)) return;
     this.checked.set(symbol, 'unpriced');

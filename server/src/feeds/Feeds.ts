@@ -68,7 +68,7 @@ export class Feeds {
   }
 
   private source(exchangeId: string): Source {
-    const source = this.sources.get(exchangeId.trim().toLowerCase());
+    const source = this.sources.get(exchangeId);
     if (!source) throw new NotFound('There is no such exchange. GET /exchanges lists them.');
     return source;
   }

@@ -48,7 +48,8 @@ export class SectionFeed {
     else if (market === 'unlisted') tally.unlist(symbol);
     else {
       await this.priceTogether(market.call, [market], tally);
-      if (!tally.has(market)) this.directory.noteUnpriced(market.listing.symbol);
+      if (tally.has(market)) this.directory.notePriced(symbol);
+      else this.directory.noteUnpriced(symbol);
     }
     // Last, so that the list takes no turn from the price.
     void this.directory.refresh();

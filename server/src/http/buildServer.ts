@@ -13,9 +13,10 @@ import { pino, type Logger } from 'pino';
 import { NotFound } from '../errors';
 import { Feeds } from '../feeds/Feeds';
 import { MINUTE } from '../feeds/timing';
-import type { Source } from '../source';
+import { exchangeIdOf, type Source } from '../source';
+import { drain } from './drain';
 import { readPairsQuery } from './pairsQuery';
-import { refuse } from './refuse';
+import { refuse, refuseUnreadable } from './refuse';
 import { Replies, serialise, type Body } from './Replies';
 
 /** Room for the longest list of pairs, percent-encoded. */
@@ -73,6 +74,7 @@ export async function buildServer(
     logController: new LogController({ disableRequestLogging: true }),
     childLoggerFactory: (logger) => logger,
     frameworkErrors: refuse,
+    clientErrorHandler: refuseUnreadable,
     http: { maxHeaderSize: MAX_HEADER_BYTES },
     requestTimeout: 30_000,
     trustProxy,
@@ -95,27 +97,28 @@ export async function buildServer(
 
   server.get('/health', { config: { rateLimit: false } }, () => ({ status: 'ok' }));
   server.get('/exchanges', (_request, reply) => encode(exchanges, reply));
-  server.get<ExchangeRoute>('/exchanges/:id/pairs', ({ params: { id } }, reply) =>
-    respond(
-      replies.get(`pairs/${id}`, () => feeds.pairs(id)),
-      reply,
-    ),
-  );
-  server.get<ExchangeRoute>('/exchanges/:id/prices', ({ url, params: { id }, query }, reply) =>
-    respond(
-      // Whatever else is in the query, a whole exchange is serialised once.
-      replies.get(query.pairs === undefined ? `prices/${id}` : url, () =>
-        feeds.prices(id, readPairsQuery(query.pairs)),
-      ),
-      reply,
-    ),
-  );
+  // However a request is spelled, a whole exchange is serialised once.
+  server.get<ExchangeRoute>('/exchanges/:id/pairs', ({ params }, reply) => {
+    const id = exchangeIdOf(params.id);
+    const body = replies.get(`pairs/${id}`, () => feeds.pairs(id));
+    return respond(body, reply);
+  });
+  server.get<ExchangeRoute>('/exchanges/:id/prices', ({ url, params, query: { pairs } }, reply) => {
+    const id = exchangeIdOf(params.id);
+    const key = pairs === undefined ? `prices/${id}` : url;
+    const body = replies.get(key, () => feeds.prices(id, readPairsQuery(pairs)));
+    return respond(body, reply);
+  });
 
   server.decorate('releaseExchanges', () => {
     feeds.releaseAll();
     replies.clear();
   });
   const sweeper = setInterval(() => feeds.releaseIdle(), MINUTE).unref();
+  server.addHook('preClose', (done) => {
+    drain(server.server);
+    done();
+  });
   server.addHook('onClose', () => clearInterval(sweeper));
   return server;
 }

@@ -5,8 +5,10 @@ import { Pacer } from '../../Pacer';
 import type { MarketList, Section } from '../../source';
 import { shapeOf, type Segment } from '../../symbols';
 import { LIST_TIMEOUT_MS, PRICE_TIMEOUT_MS, type Outgoing, type Upstream } from '../Upstream';
+import { loadMarkets } from './loadMarkets';
 import { marketsOf } from './marketsOf';
 import { QUIRKS, type CcxtId } from './quirks';
+import { throwAsFault } from './throwAsFault';
 
 /** A request for a list lets requests for prices go first, for up to this long. */
 const LIST_YIELDS_MS = 5000;
@@ -28,7 +30,6 @@ export function ccxtSections(id: CcxtId, upstream: Upstream): Section[] {
       has: quirks.needsCurrencies ? {} : { fetchCurrencies: false },
       timeout: LIST_TIMEOUT_MS,
       enableLastHttpResponse: false,
-      enableLastJsonResponse: false,
       throttle: (weight = 1) =>
         pacer.wait({
           costMs: weight * exchange.rateLimit!,
@@ -43,7 +44,7 @@ export function ccxtSections(id: CcxtId, upstream: Upstream): Section[] {
         return new Response(text);
       },
     });
-    const loaded = Object.values(await exchange.loadMarkets()).filter((each) => each !== undefined);
+    const loaded = await loadMarkets(exchange).catch(throwAsFault);
     listing = false;
     exchange.timeout = PRICE_TIMEOUT_MS;
 

@@ -3,6 +3,7 @@ import type { Exchange, MarketInterface, Ticker } from 'ccxt';
 import type { Market, PriceCall, PriceRow } from '../../source';
 import { listingOf } from './listingOf';
 import { rawField, type Quirks, type TickerRequest } from './quirks';
+import { throwAsFault } from './throwAsFault';
 
 /** The markets that one call is asked for, by symbol. */
 type Served = Map<string, MarketInterface>;
@@ -44,7 +45,7 @@ export function marketsOf(exchange: Exchange, loaded: MarketInterface[], quirks:
     const call = calls.get(key)?.call ?? {
       key,
       spacingMs: single ? exchange.rateLimit : undefined,
-      fetch: () => fetchPrices(exchange, quirks, request, served),
+      fetch: () => fetchPrices(exchange, quirks, request, served).catch(throwAsFault),
     };
     calls.set(key, { call, served: served.set(market.symbol, market) });
     return call;

@@ -147,6 +147,8 @@ export const QUIRKS: Partial<Record<CcxtId, Quirks>> = {
         : tickers(spot ? { type } : { type, settle: settleId }),
   },
   grvt: PER_PAIR,
+  // Nothing says that its bulk reply holds contracts.
+  hashkey: { request: contractsSingly },
   hibachi: PER_PAIR,
   htx: {
     lists: {

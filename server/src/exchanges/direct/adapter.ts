@@ -7,12 +7,14 @@ import { PRICE_TIMEOUT_MS, type Upstream } from '../Upstream';
 const METALS = ['XAU', 'XAG', 'XPT', 'XPD'];
 /** The middle of a book wider than this is nobody's price. */
 const WIDEST_SPREAD = 1.2;
+/** No source that is asked pair by pair states a rate limit. */
+const SPACING_MS = 200;
 
 /** A source that ccxt does not cover. */
 export type Adapter = (upstream: Upstream) => Section[];
 
 /** A market in a ticker, unless its name could not be read, and its price. */
-export type Row = readonly [Listing | undefined, number | undefined];
+export type Row = readonly [listing: Listing | undefined, price?: number];
 
 /** One unreadable price must not cost the other markets theirs. */
 export const price = z.coerce.number().optional().catch(undefined);
@@ -51,8 +53,8 @@ export function midpoint(bid = NaN, ask = NaN): number | undefined {
   return isSound ? Number(((bid + ask) / 2).toPrecision(12)) : undefined;
 }
 
-/** A section whose one ticker both names the markets and prices them. */
-export function tickerSection(segment: Segment, read: () => Promise<Row[]>): Section {
+/** A section that one ticker prices. The ticker also names the markets, unless `list` does. */
+export function tickerSection(segment: Segment, read: () => Promise<Row[]>, list = read): Section {
   const call: PriceCall = {
     key: `${segment} ticker`,
     fetch: async () =>
@@ -63,29 +65,24 @@ export function tickerSection(segment: Segment, read: () => Promise<Row[]>): Sec
   return {
     segment,
     load: async () => ({
-      markets: (await read()).flatMap(([listing]) => (listing ? { listing, call } : [])),
+      markets: (await list()).flatMap(([listing]) => (listing ? { listing, call } : [])),
     }),
   };
 }
 
-/** A section that takes a request for each market. */
+/** A section that publishes no list of markets, and takes a request for each. */
 export function perPairSection(
-  spacingMs: number,
-  list: () => Promise<string[][]>,
+  symbols: readonly string[],
   read: (listing: Listing) => Promise<number | undefined>,
 ): Section {
   const marketOf = (listing: Listing): Market => ({
     listing,
     call: {
       key: listing.symbol,
-      spacingMs,
+      spacingMs: SPACING_MS,
       fetch: async () => [[listing.symbol, await read(listing)]],
     },
   });
-  return {
-    segment: 'all',
-    load: async () => ({
-      markets: (await list()).flatMap((names) => outright(names) ?? []).map(marketOf),
-    }),
-  };
+  const markets = symbols.flatMap((symbol) => outright(symbol.split('/')) ?? []).map(marketOf);
+  return { segment: 'all', load: () => Promise.resolve({ markets }) };
 }

@@ -14,14 +14,6 @@ import {
 } from './adapter';
 
 const TROY_OUNCES_PER_KILOGRAM = 32.1507466;
-/** Neither source that is asked pair by pair states a rate limit. */
-const SPACING_MS = 200;
-
-const fixedList =
-  (...symbols: string[]) =>
-  (): Promise<string[][]> =>
-    Promise.resolve(symbols.map((symbol) => symbol.split('/')));
-
 const IN_DOLLARS = ['XAU/USD', 'XAG/USD', 'XPT/USD', 'XPD/USD'];
 
 const VAULT_METALS: Record<string, string> = { AUX: 'XAU', AGX: 'XAG', PTX: 'XPT', PDX: 'XPD' };
@@ -72,7 +64,7 @@ export const bullionvault: Adapter = (upstream) => [
 const goldapiReply = z.object({ price });
 
 export const goldapi: Adapter = (upstream) => [
-  perPairSection(SPACING_MS, fixedList(...IN_DOLLARS), async ({ base }) => {
+  perPairSection(IN_DOLLARS, async ({ base }) => {
     const reply = await getJson(upstream, `https://api.gold-api.com/price/${base}`, goldapiReply);
     return reply.price;
   }),
@@ -85,8 +77,7 @@ const swissquoteReply = z.array(
 
 export const swissquote: Adapter = (upstream) => [
   perPairSection(
-    SPACING_MS,
-    fixedList(...IN_DOLLARS, 'XAU/EUR', 'XAG/EUR', 'EUR/USD', 'GBP/USD', 'USD/CHF', 'USD/JPY'),
+    [...IN_DOLLARS, 'XAU/EUR', 'XAG/EUR', 'EUR/USD', 'GBP/USD', 'USD/CHF', 'USD/JPY'],
     async ({ symbol }) => {
       const [platform] = await getJson(upstream, `${SWISSQUOTE}/${symbol}`, swissquoteReply);
       const profile = platform?.spreadProfilePrices[0];

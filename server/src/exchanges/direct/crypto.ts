@@ -3,7 +3,6 @@ import { z } from 'zod';
 import {
   getJson,
   outright,
-  perPairSection,
   perpetual,
   price,
   splitAtQuote,
@@ -13,6 +12,7 @@ import {
 } from './adapter';
 
 const lastBySymbol = z.array(z.object({ symbol: z.string(), last: price }));
+const closeBySymbol = z.array(z.object({ symbol: z.string(), close: price }));
 
 export const bitkub: Adapter = (upstream) => [
   tickerSection('all', async () => {
@@ -62,19 +62,19 @@ const KORBIT = 'https://api.korbit.co.kr/v2';
 const korbitPairs = z.object({
   data: z.array(z.object({ symbol: z.string(), status: z.string().optional() })),
 });
-const korbitTicker = z.object({ data: z.array(z.object({ close: price })).length(1) });
+const korbitTickers = z.object({ data: closeBySymbol });
 
 export const korbit: Adapter = (upstream) => [
-  perPairSection(
-    50,
+  tickerSection(
+    'all',
+    async () => {
+      const { data } = await getJson(upstream, `${KORBIT}/tickers`, korbitTickers);
+      return data.map(({ symbol, close }) => [outright(symbol.split('_')), close]);
+    },
     async () => {
       const { data } = await getJson(upstream, `${KORBIT}/currencyPairs`, korbitPairs);
-      return data.filter((pair) => pair.status !== 'stopped').map((pair) => pair.symbol.split('_'));
-    },
-    async ({ base, quote }) => {
-      const symbol = encodeURIComponent(`${base}_${quote}`.toLowerCase());
-      const { data } = await getJson(upstream, `${KORBIT}/tickers?symbol=${symbol}`, korbitTicker);
-      return data[0]?.close;
+      const trading = data.filter(({ status }) => status !== 'stopped');
+      return trading.map(({ symbol }) => [outright(symbol.split('_'))]);
     },
   ),
 ];
@@ -93,7 +93,7 @@ export const paribu: Adapter = (upstream) => [
 
 const pionexTickers = z.object({
   result: z.literal(true),
-  data: z.object({ tickers: z.array(z.object({ symbol: z.string(), close: price })) }),
+  data: z.object({ tickers: closeBySymbol }),
 });
 
 export const pionex: Adapter = (upstream) => {
