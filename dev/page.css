@@ -1,5 +1,10 @@
 /* The page around the app: the phone's frame, its system screens, and the panel. */
 
+/* On a phone, a field of several lines grows with its text. */
+#root textarea {
+  field-sizing: content;
+}
+
 aside,
 .system,
 .system-picker {
@@ -169,17 +174,17 @@ aside button:disabled {
   border-color: #f59e0b;
   color: #f59e0b;
 }
+/* It sits in the screens' margin, where it covers nothing. */
 aside > button.fold[aria-expanded] {
   position: fixed;
   z-index: 10000;
-  top: 0;
-  left: 50%;
-  min-height: 0;
-  padding: 0 10px 1px;
-  translate: -50%;
+  top: 45%;
+  right: 0;
+  padding: 14px 0;
   border: 0;
-  border-radius: 0 0 8px 8px;
+  border-radius: 8px 0 0 8px;
   font-size: 10px;
+  writing-mode: vertical-rl;
 }
 
 @media (min-width: 860px) {

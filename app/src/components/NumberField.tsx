@@ -9,6 +9,9 @@ import { Field, type FieldProps } from './Field';
 import { layout } from './layout';
 import { Text } from './Text';
 
+/** A zero scrolled out of sight would misstate the number tenfold. */
+const LONGEST_IN_LARGE_TYPE = 11;
+
 export interface NumberFieldProps extends Omit<FieldProps, 'error'> {
   value: string;
   onChangeText: (text: string) => void;
@@ -32,7 +35,7 @@ export function NumberField({
   return (
     <Field
       {...field}
-      variant="price"
+      variant={field.value.length > LONGEST_IN_LARGE_TYPE ? 'figure' : 'price'}
       inputMode="decimal"
       autoCorrect={false}
       error={shown && words.t(`problem.${shown}`)}

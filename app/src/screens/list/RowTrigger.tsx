@@ -14,6 +14,9 @@ import { corner, moveColor, space, STATE_COLORS } from '../../theme/tokens';
 import type { InlineField } from './InlineEditor';
 import { SPARKLINE, type RowModel } from './rowModel';
 
+/** Limits with more characters than this between them leave no room for a track. */
+const ROOM_BESIDE_TRACK = 22;
+
 interface Props {
   row: RowModel;
   onEdit: (field: InlineField) => void;
@@ -22,17 +25,18 @@ interface Props {
 interface EditableProps extends Props {
   field: InlineField;
   text: string;
+  after?: string;
   unset?: boolean;
 }
 
-function Editable({ row, onEdit, field, text, unset }: EditableProps): ReactElement {
+function Editable({ row, onEdit, field, text, after, unset }: EditableProps): ReactElement {
   const { t } = useWords();
   const label = t('list.editValue', { field: t(`editor.${field}`), pair: row.title, value: text });
   return (
     <Touchable
       aria-label={label}
       onPress={() => onEdit(field)}
-      style={field === 'upperLimit' ? styles.end : styles.start}
+      style={[layout.row, field === 'upperLimit' ? styles.end : styles.start]}
     >
       <View>
         <Text variant="figure" color={unset ? 'muted' : 'text'}>
@@ -45,6 +49,11 @@ function Editable({ row, onEdit, field, text, unset }: EditableProps): ReactElem
           </Svg>
         </View>
       </View>
+      {after !== undefined && (
+        <Text variant="figure" style={layout.shrink}>
+          {after}
+        </Text>
+      )}
     </Touchable>
   );
 }
@@ -92,11 +101,13 @@ export function HitTrigger(props: Props): ReactElement {
         unset={!lower}
         text={lower ? `≤ ${lower}` : t('list.addLower')}
       />
-      <Track>
-        {standing !== null && (
-          <View style={[styles.marker, { left: `${standing * 100}%`, backgroundColor }]} />
-        )}
-      </Track>
+      {[lower, upper].join('').length <= ROOM_BESIDE_TRACK && (
+        <Track>
+          {standing !== null && (
+            <View style={[styles.marker, { left: `${standing * 100}%`, backgroundColor }]} />
+          )}
+        </Track>
+      )}
       <Editable
         {...props}
         field="upperLimit"
@@ -113,12 +124,12 @@ export function ChangeTrigger(props: Props): ReactElement {
   const color = moveColor(row.movePercent ?? 0);
   return (
     <View style={layout.spread}>
-      <View style={[layout.row, styles.threshold]}>
-        <Editable {...props} field="changeThreshold" text={row.threshold} />
-        <Text variant="figure">
-          {words.t('list.within', { duration: words.duration(row.frameSec) })}
-        </Text>
-      </View>
+      <Editable
+        {...props}
+        field="changeThreshold"
+        text={row.threshold}
+        after={words.t('list.within', { duration: words.duration(row.frameSec) })}
+      />
       {row.collecting && <WarmUpBar row={row} />}
       {row.movePercent !== null && (
         <View style={[layout.row, styles.move]}>
@@ -135,8 +146,8 @@ export function ChangeTrigger(props: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  start: { alignItems: 'flex-start', paddingRight: space.sm },
-  end: { alignItems: 'flex-end', marginLeft: 'auto' },
+  start: { justifyContent: 'flex-start', flexShrink: 1, paddingRight: space.xs },
+  end: { justifyContent: 'flex-end', marginLeft: 'auto', paddingLeft: space.xs },
   underline: { position: 'absolute', left: 0, right: 0, bottom: -2 },
   track: { flexGrow: 1, minWidth: space.xl, height: 4, borderRadius: corner.pill },
   progress: { flexGrow: 1 },
@@ -149,6 +160,5 @@ const styles = StyleSheet.create({
     marginLeft: -5,
     borderRadius: corner.pill,
   },
-  threshold: { flexWrap: 'wrap', flexShrink: 1, gap: 0 },
   move: { marginLeft: 'auto' },
 });
