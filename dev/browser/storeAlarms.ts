@@ -1,24 +1,35 @@
-import { newAlarm, type AlarmDraft } from '@belfry/app/src/engine/alarm';
+import { newAlarm, type Alarm, type AlarmDraft, type Sample } from '@belfry/app/src/engine/alarm';
 import { DEFAULT_SETTINGS, type Settings } from '@belfry/app/src/engine/settings';
-import { alarmKey, SETTINGS_KEY } from '@belfry/app/src/storage/keys';
-import { alarmRecord, encode, settingsRecord } from '@belfry/app/src/storage/records';
+import { SETTINGS_KEY } from '@belfry/app/src/storage/keys';
+import { encode, settingsRecord } from '@belfry/app/src/storage/records';
 import type { Page } from '@playwright/test';
 
 import { draftOf } from '../virtual/drafts';
+import { VirtualPhone } from '../virtual/VirtualPhone';
+
+export interface StoredAlarm extends Partial<AlarmDraft> {
+  /** A window that is already full. */
+  samples?: Sample[];
+}
 
 /** Puts alarms into the page's storage as the app would have, before the app is opened. */
 export async function storeAlarms(
   page: Page,
-  alarms: Partial<AlarmDraft>[],
+  given: StoredAlarm[],
   settings: Partial<Settings> = {},
 ): Promise<void> {
-  const entries = alarms.map((fields, position): [string, string] => {
-    const alarm = newAlarm(draftOf(fields), `alarm-${position}`, position, Date.now());
-    return [alarmKey(alarm.id), encode(alarmRecord, alarm)];
-  });
+  const alarms = given.map(({ samples, ...fields }, position): Alarm => ({
+    ...newAlarm(draftOf(fields), `alarm-${position}`, position, Date.now()),
+    ...(samples?.[0] && { windowStart: samples[0].at, windowReady: true }),
+  }));
+  const phone = new VirtualPhone(Date.now());
+  await phone.seed(alarms, ({ position }) => given[position]?.samples ?? []);
   const allSettings = { ...DEFAULT_SETTINGS, askedAboutMobileData: true, ...settings };
-  entries.push([SETTINGS_KEY, encode(settingsRecord, allSettings)]);
+  const entries = phone.store.entries.set(SETTINGS_KEY, encode(settingsRecord, allSettings));
   // Any page of the same origin shares its storage.
   await page.goto('/health');
-  await page.evaluate((given) => given.forEach((entry) => localStorage.setItem(...entry)), entries);
+  await page.evaluate(
+    (all) => all.forEach((entry) => localStorage.setItem(...entry)),
+    [...entries],
+  );
 }
