@@ -6,8 +6,9 @@ import {
   type Exchange,
   type Pair,
   type Prices,
+  type Refusal,
 } from '@belfry/contract';
-import { AxiosError, create, isAxiosError, type AxiosInstance } from 'axios';
+import { create, isAxiosError, type AxiosInstance } from 'axios';
 import type { z } from 'zod';
 
 import type { FetchFailure } from '../src/engine/alarm';
@@ -15,19 +16,23 @@ import { FetchError, type PriceClient } from '../src/ports/PriceClient';
 
 const TIMEOUT_MS = 10_000;
 
-function classify(error: unknown): FetchFailure {
-  if (!isAxiosError(error)) return 'malformed';
-  if (error.code === AxiosError.ETIMEDOUT) return 'timeout';
-  const status = error.response?.status ?? 0;
-  if (status < 300) return 'unreachable';
-  return status === 502 || status === 504 ? 'exchange' : 'refused';
+function classify(error: unknown, timeIsUp: boolean): FetchFailure {
+  if (!isAxiosError<Partial<Refusal> | null>(error)) return 'malformed';
+  const { status = 0, data } = error.response ?? {};
+  if (status < 300) return timeIsUp ? 'timeout' : 'unreachable';
+  if (status !== 502 && status !== 504) return 'refused';
+  // Without a reason, it comes from a load balancer that cannot reach the proxy.
+  return data?.reason ? 'exchange' : 'unreachable';
 }
 
 export class HttpPriceClient implements PriceClient {
   private readonly http: AxiosInstance;
 
-  constructor(baseURL: string, timeout = TIMEOUT_MS) {
-    this.http = create({ baseURL, timeout, transitional: { clarifyTimeoutError: true } });
+  constructor(
+    baseURL: string,
+    private readonly timeout = TIMEOUT_MS,
+  ) {
+    this.http = create({ baseURL, timeout });
   }
 
   listExchanges(): Promise<Exchange[]> {
@@ -58,10 +63,18 @@ export class HttpPriceClient implements PriceClient {
   }
 
   private async get<T>(path: string, schema: z.ZodType<T>): Promise<T> {
+    const askedAt = performance.now();
+    // On iOS, axios's timeout counts only silence. On Android it works where a timer may not.
+    const deadline = new AbortController();
+    const timer = setTimeout(() => deadline.abort(), this.timeout);
     try {
-      return schema.parse((await this.http.get(path)).data);
+      return schema.parse((await this.http.get(path, { signal: deadline.signal })).data);
     } catch (error) {
-      throw new FetchError(classify(error), { cause: error });
+      // Android reports a timeout as it does any network error.
+      const timeIsUp = performance.now() - askedAt > this.timeout * 0.95;
+      throw new FetchError(classify(error, timeIsUp), { cause: error });
+    } finally {
+      clearTimeout(timer);
     }
   }
 }

@@ -26,7 +26,8 @@ export class TonePlayer {
     this.loop(uri, signal)
       .catch(() => {
         if (signal.aborted) return;
-        this.onFailed(uri);
+        // Apart from this chain, so that an error in the listener cannot hold the default back.
+        Promise.resolve(uri).then(this.onFailed).catch(console.error);
         return this.loop(DEFAULT_TONE_URI, signal);
       })
       .catch(() => {

@@ -6,6 +6,12 @@ export const documentFile = (name: string): File => new File(Paths.document, nam
 /** Never leaves a half-written file under the name, though it may leave none. */
 export async function writeWhole(name: string, content: string | Uint8Array): Promise<void> {
   const part = documentFile(`${name}.part`);
-  part.write(content);
+  try {
+    part.write(content);
+  } catch (error) {
+    // On a full disk, the remains would take the room that alarms need.
+    if (part.exists) part.delete();
+    throw error;
+  }
   await part.move(documentFile(name), { overwrite: true });
 }

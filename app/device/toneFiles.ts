@@ -45,7 +45,9 @@ export const locateTone = (uri: string): string => keptFile(uri)?.uri ?? uri;
 export async function pickFile(): Promise<PickedFile | null> {
   // Android's picker would copy a file of any size, on the main thread, before it can be refused.
   const copyToCacheDirectory = Platform.OS !== 'android';
-  const picked = (await getDocumentAsync({ type: 'audio/*', copyToCacheDirectory })).assets?.[0];
+  // Older versions of Android do not class OGG files as audio.
+  const type = ['audio/*', 'application/ogg'];
+  const picked = (await getDocumentAsync({ type, copyToCacheDirectory })).assets?.[0];
   if (!picked) return null;
   const file = new File(picked.uri);
   return { name: picked.name, size: picked.size ?? file.size, keep: () => keep(file) };

@@ -3,13 +3,13 @@ import { AppRegistry } from 'react-native';
 import { WATCH_TASK, type AlarmService } from '../../modules/alarm-service';
 import type { Clock } from '../../src/ports/Clock';
 import type { Notices } from '../../src/ports/Notices';
-import { askForNotifications } from '../askForNotifications';
 import { loopTone } from '../expoAudio';
 import { onAppOpened } from '../onAppOpened';
 import type { PlatformPorts } from '../PlatformPorts';
 import { discard, locateTone, pickFile } from '../toneFiles';
 import { previewWith } from '../TonePlayer';
 import { AndroidNotifier } from './AndroidNotifier';
+import { askForNotifications } from './askForNotifications';
 import { Courier } from './Courier';
 
 /** JavaScript's own timers depend on screen frames, so the module keeps the time. */
@@ -22,7 +22,8 @@ function createClock(service: AlarmService, courier: Courier): Clock {
   });
   return {
     now: () => Date.now(),
-    uptime: () => performance.now(),
+    // `performance.now` stands still in deep sleep, which would hide a night without checks.
+    uptime: () => service.uptime(),
     wakeIn(delayMs, wake) {
       const request = ++requestCount;
       waiting = wake;

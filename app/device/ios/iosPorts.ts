@@ -1,27 +1,30 @@
-import { getPermissionsAsync } from 'expo-notifications';
+import { getPermissionsAsync, requestPermissionsAsync } from 'expo-notifications';
 import { Linking } from 'react-native';
 
-import type { Clock } from '../../src/ports/Clock';
-import { askForNotifications } from '../askForNotifications';
+import type { Readiness } from '../../src/ports/Readiness';
 import { canPlay } from '../expoAudio';
 import type { PlatformPorts } from '../PlatformPorts';
 import { discard, pickFile } from '../toneFiles';
 import { previewWith } from '../TonePlayer';
+import { createClock } from './clock';
 import { IosNotifier, loopAloud } from './IosNotifier';
 import { dismiss, post, showNotificationsWhileOpen } from './notifications';
 
-function createClock(): Clock {
-  let timer: ReturnType<typeof setTimeout> | undefined;
-  return {
-    now: () => Date.now(),
-    uptime: () => performance.now(),
-    wakeIn(delayMs, wake) {
-      clearTimeout(timer);
-      timer = setTimeout(wake, delayMs);
-    },
-    cancelWake: () => clearTimeout(timer),
-  };
+/** iOS shows its question only once, however often this is called. */
+async function askForNotifications(): Promise<void> {
+  await requestPermissionsAsync({ ios: { allowAlert: true, allowSound: true } });
 }
+
+const readiness: Readiness = {
+  watchesInBackground: false,
+  askForNotifications,
+  findObstacles: async () => ((await getPermissionsAsync()).granted ? [] : ['notifications']),
+  async openSetting() {
+    // Until the app has asked, the phone's settings have no switch to send the user to.
+    const { canAskAgain } = await getPermissionsAsync();
+    await (canAskAgain ? askForNotifications() : Linking.openSettings());
+  },
+};
 
 export function createIosPorts(): PlatformPorts {
   showNotificationsWhileOpen();
@@ -37,15 +40,6 @@ export function createIosPorts(): PlatformPorts {
       dismiss,
     },
     ringtones: { pickFile, discard, pickSystemSound: null, canPlay, ...previewWith(loopAloud) },
-    readiness: {
-      watchesInBackground: false,
-      askForNotifications,
-      async findObstacles() {
-        // Until the app has asked, the phone's settings have no switch to send the user to.
-        const { granted, canAskAgain } = await getPermissionsAsync();
-        return granted || canAskAgain ? [] : ['notifications'];
-      },
-      openSetting: () => Linking.openSettings(),
-    },
+    readiness,
   };
 }
