@@ -1,7 +1,7 @@
 import type { Exchange } from '@belfry/contract';
 
 interface Entry extends Exchange {
-  /** Shares a brand or an order book with that exchange, and so is not counted as another. */
+  /** Tied to that exchange by a brand or an order book, and so not counted as another. */
   twinOf?: string;
 }
 
@@ -94,7 +94,7 @@ export const CATALOGUE = [
   { id: 'luno', name: 'Luno', category: 'fiat' },
   { id: 'mercado', name: 'Mercado Bitcoin', category: 'fiat' },
   { id: 'mexc', name: 'MEXC', category: 'altcoin' },
-  { id: 'modetrade', name: 'Mode Trade', category: 'derivatives', twinOf: 'woofipro' },
+  { id: 'modetrade', name: 'Mode Trade', category: 'derivatives', twinOf: 'woo' },
   { id: 'nado', name: 'Nado', category: 'derivatives' },
   { id: 'ndax', name: 'NDAX', category: 'fiat' },
   { id: 'okx', name: 'OKX', category: 'altcoin' },
@@ -120,7 +120,7 @@ export const CATALOGUE = [
   { id: 'weex', name: 'WEEX', category: 'derivatives' },
   { id: 'whitebit', name: 'WhiteBIT', category: 'altcoin' },
   { id: 'woo', name: 'WOO X', category: 'derivatives' },
-  { id: 'woofipro', name: 'WOOFi Pro', category: 'derivatives' },
+  { id: 'woofipro', name: 'WOOFi Pro', category: 'derivatives', twinOf: 'woo' },
   { id: 'xt', name: 'XT', category: 'altcoin' },
   { id: 'zaif', name: 'Zaif', category: 'fiat' },
   { id: 'zebpay', name: 'ZebPay', category: 'fiat' },
