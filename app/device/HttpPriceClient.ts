@@ -28,11 +28,8 @@ function classify(error: unknown, timeIsUp: boolean): FetchFailure {
 export class HttpPriceClient implements PriceClient {
   private readonly http: AxiosInstance;
 
-  constructor(
-    baseURL: string,
-    private readonly timeout = TIMEOUT_MS,
-  ) {
-    this.http = create({ baseURL, timeout });
+  constructor(baseURL: string) {
+    this.http = create({ baseURL, timeout: TIMEOUT_MS });
   }
 
   listExchanges(): Promise<Exchange[]> {
@@ -66,12 +63,12 @@ export class HttpPriceClient implements PriceClient {
     const askedAt = performance.now();
     // On iOS, axios's timeout counts only silence. On Android it works where a timer may not.
     const deadline = new AbortController();
-    const timer = setTimeout(() => deadline.abort(), this.timeout);
+    const timer = setTimeout(() => deadline.abort(), TIMEOUT_MS);
     try {
       return schema.parse((await this.http.get(path, { signal: deadline.signal })).data);
     } catch (error) {
       // Android reports a timeout as it does any network error.
-      const timeIsUp = performance.now() - askedAt > this.timeout * 0.95;
+      const timeIsUp = performance.now() - askedAt > TIMEOUT_MS * 0.95;
       throw new FetchError(classify(error, timeIsUp), { cause: error });
     } finally {
       clearTimeout(timer);

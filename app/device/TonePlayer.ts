@@ -1,6 +1,8 @@
 import { DEFAULT_TONE_URI } from '../src/engine/sound';
 import type { Ringtones } from '../src/ports/Ringtones';
 
+const RETRY_MS = 2000;
+
 /**
  * Loops a tone until `stop` is aborted, and makes no sound if that came while it was loading.
  * Rejects if the tone cannot be played, at the start or later.
@@ -22,18 +24,20 @@ export class TonePlayer {
     this.uri = uri;
     this.playing.abort();
     if (uri === null) return;
-    const { signal } = (this.playing = new AbortController());
-    this.loop(uri, signal)
-      .catch(() => {
-        if (signal.aborted) return;
-        // Apart from this chain, so that an error in the listener cannot hold the default back.
-        Promise.resolve(uri).then(this.onFailed).catch(console.error);
-        return this.loop(DEFAULT_TONE_URI, signal);
-      })
-      .catch(() => {
-        // Forgetting the tone makes the ring's next update try again.
-        if (!signal.aborted) this.uri = null;
-      });
+    this.playing = new AbortController();
+    void this.loopOrGiveWay(uri, this.playing.signal);
+  }
+
+  private async loopOrGiveWay(uri: string, stop: AbortSignal): Promise<void> {
+    await this.loop(uri, stop).catch(() => undefined);
+    if (stop.aborted) return;
+    // Not awaited, so that an error in the listener cannot hold the default back.
+    Promise.resolve(uri).then(this.onFailed).catch(console.error);
+    while (!stop.aborted) {
+      await this.loop(DEFAULT_TONE_URI, stop).catch(
+        () => new Promise((retry) => setTimeout(retry, RETRY_MS)),
+      );
+    }
   }
 }
 

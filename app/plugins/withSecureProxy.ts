@@ -10,8 +10,8 @@ const withSecureProxy: ConfigPlugin = (config) => {
   const refuse = (reason: string): never => {
     throw new Error(`EXPO_PUBLIC_API_URL is "${address}", but ${reason}.`);
   };
-  if (!/^https?:\/\//i.test(address) || !URL.canParse(address)) {
-    refuse('it must be a whole address, such as https://prices.example.com');
+  if (!/^https?:\/\/[^?#]+$/i.test(address) || !URL.canParse(address)) {
+    refuse('it must be a whole address with no query, such as https://prices.example.com');
   }
   if (process.env.NODE_ENV === 'production' && new URL(address).protocol !== 'https:') {
     refuse('a release build cannot use plain HTTP. Give the proxy an https:// address');
