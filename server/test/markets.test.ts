@@ -179,6 +179,16 @@ describe('traps', () => {
     expect((await proxy.ask('binance', '金币/USDT')).body.prices).toEqual({ '金币/USDT': 0.12 });
   });
 
+  test("Backpack's shares are priced, though its bare ticker lacks them", async () => {
+    const api = 'https://api.backpack.exchange/api/v1';
+    const proxy = await startProxy({
+      '*': [],
+      [`${api}/securities`]: [{ asset: 'ACME.US' }],
+      [`${api}/tickers?source=External&interval=1d`]: [{ symbol: 'ACME.US_USDC', lastPrice: '42' }],
+    });
+    expect(await proxy.pairs('backpack')).toMatchObject([{ quote: 'USDC', lastPrice: 42 }]);
+  });
+
   test("CoinSpot's BTC/USDT is hidden, since ccxt would price it in AUD", async () => {
     const proxy = await startProxy();
     const symbols = (await proxy.pairs('coinspot')).map(({ symbol }) => symbol);

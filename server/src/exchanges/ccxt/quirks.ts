@@ -81,6 +81,13 @@ const NO_HTX_TYPES = { spot: false, linear: false, inverse: false };
 /** All that differs from one ccxt exchange to the next. It holds for the pinned version. */
 export const QUIRKS: Partial<Record<CcxtId, Quirks>> = {
   aster: PER_TYPE,
+  // Shares that trade by request for quote are priced only when named.
+  backpack: {
+    request: (market) =>
+      rawField(market, 'marketType') === 'RFQ'
+        ? { method: 'fetchTickers', symbolsBy: 'RFQ' }
+        : tickers(),
+  },
   bigone: PER_TYPE,
   binance: {
     lists: oneEach('spot', 'linear', 'inverse', 'option'),
