@@ -98,6 +98,7 @@ function checkIosApp() {
   assert(info.includes('<string>processing</string>'), 'iOS allows no background check');
 }
 
+assert.equal(JSON.parse(read('embedded.json')).extra?.proxyUrl, process.env.EXPO_PUBLIC_API_URL);
 checkAutolinking();
 await checkPermissions();
 await checkComponents();

@@ -1,4 +1,5 @@
 import { registerRootComponent } from 'expo';
+import Constants from 'expo-constants';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import { createElement } from 'react';
 
@@ -7,7 +8,7 @@ import { startOnPhone } from './device/startOnPhone';
 import { systemLocales } from './device/systemLocales';
 import { AppWithoutServer } from './src/App';
 
-const proxyUrl = process.env.EXPO_PUBLIC_API_URL?.trim();
+const proxyUrl = Constants.expoConfig?.extra?.proxyUrl as string | undefined;
 
 // Outside React: after a reboot, this file is loaded and no screen is mounted.
 const services = proxyUrl ? startOnPhone(proxyUrl) : null;

@@ -18,8 +18,8 @@ test.each([
   ['production', ' https://prices.example.com/belfry/ '],
   ['production', undefined],
   ['development', 'http://localhost:8787'],
-])('a %s build accepts the address %j', (mode, address) => {
-  expect(build(mode, address)).toBe(config);
+])('a %s build hands the app the address %j', (mode, address) => {
+  expect(build(mode, address).extra?.proxyUrl).toBe(address?.trim());
 });
 
 test.each([

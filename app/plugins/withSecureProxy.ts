@@ -1,8 +1,8 @@
 import type { ConfigPlugin } from 'expo/config-plugins';
 
 /**
- * Stops a build whose every fetch would fail. Expo reads the config each time that it bundles, with
- * NODE_ENV set to production for a release, and only a development build may use plain HTTP.
+ * Hands the proxy's address to the app, and stops a build whose every fetch would fail. Read from
+ * `process.env` in the app instead, it could be an earlier build's, kept in Metro's cache.
  */
 const withSecureProxy: ConfigPlugin = (config) => {
   const address = process.env.EXPO_PUBLIC_API_URL?.trim();
@@ -13,10 +13,11 @@ const withSecureProxy: ConfigPlugin = (config) => {
   if (!/^https?:\/\/[^?#]+$/i.test(address) || !URL.canParse(address)) {
     refuse('it must be a whole address with no query, such as https://prices.example.com');
   }
+  // Expo reads the config each time that it bundles, with this set for a release.
   if (process.env.NODE_ENV === 'production' && new URL(address).protocol !== 'https:') {
     refuse('a release build cannot use plain HTTP. Give the proxy an https:// address');
   }
-  return config;
+  return { ...config, extra: { ...config.extra, proxyUrl: address } };
 };
 
 export default withSecureProxy;
