@@ -3,21 +3,14 @@ import type { Settings } from '../engine/settings';
 import { reopenWindow } from '../engine/window';
 import type { BackupFile, KeyValueStore } from '../ports/Storage';
 import { Backup } from './Backup';
-import { alarmKey, CACHE_PREFIX, JOURNAL_KEY, SETTINGS_KEY } from './keys';
+import { alarmKey, CACHE_PREFIX, FORMAT_KEY, JOURNAL_KEY, SETTINGS_KEY } from './keys';
 import { loadRecords } from './loadRecords';
-import {
-  ALARM_FIELDS,
-  alarmRecord,
-  encode,
-  journalRecord,
-  settingsRecord,
-  type Journal,
-} from './records';
+import { alarmRecord, encode, journalRecord, settingsRecord, type Journal } from './records';
 import { SampleStore } from './SampleStore';
 
 /** Saved as samples, and read back from them, so that a quiet tick rewrites no record. */
 const QUOTE_FIELDS: (keyof Alarm)[] = ['lastPrice', 'previousPrice', 'lastFetchAt'];
-const RECORD_FIELDS = ALARM_FIELDS.filter((field) => !QUOTE_FIELDS.includes(field));
+const RECORD_FIELDS = alarmRecord.keyof().options.filter((field) => !QUOTE_FIELDS.includes(field));
 
 function sameRecord(a: Alarm, b: Alarm): boolean {
   for (const field of RECORD_FIELDS) if (a[field] !== b[field]) return false;
@@ -115,12 +108,17 @@ export class AlarmStorage {
 
   private async tryRecords(): Promise<boolean> {
     const batch = [...this.pending];
-    const writes = batch.filter((entry): entry is [string, string] => entry[1] !== null);
+    const format = this.pending.get(FORMAT_KEY);
+    const writes = batch.filter(
+      (entry): entry is [string, string] => entry[1] !== null && entry[0] !== FORMAT_KEY,
+    );
     const removals = batch.filter(([, text]) => text === null).map(([key]) => key);
     try {
       // Writes go first: an unreadable record is removed only once it has been set aside.
       if (writes.length > 0) await this.store.multiSet(writes);
       if (removals.length > 0) await this.store.multiRemove(removals);
+      // It marks the store as complete, and on iOS a batch can be written in part.
+      if (format) await this.store.multiSet([[FORMAT_KEY, format]]);
     } catch {
       return false;
     }

@@ -3,9 +3,11 @@ import { SampleSeries } from '../engine/SampleSeries';
 import { chunkKey } from './keys';
 import { parseJson } from './records';
 
-const SAMPLES_PER_CHUNK = 64;
+export const SAMPLES_PER_CHUNK = 64;
 /** After a full disk, a long window is written back a little at a time. */
 const CHUNKS_PER_WRITE = 8;
+/** On iOS, AsyncStorage keeps all shorter values in one file, which every save rewrites whole. */
+const FULL_CHUNK_LENGTH = 1025;
 
 interface Chunk {
   from: number;
@@ -119,7 +121,7 @@ export class ChunkLog {
       values.push(times[index]! - previous, prices[index]!);
       previous = times[index]!;
     }
-    return JSON.stringify(values);
+    return JSON.stringify(values).padEnd(until < Infinity ? FULL_CHUNK_LENGTH : 0);
   }
 
   private keyOf(chunk: Chunk): string {

@@ -16,6 +16,7 @@ import {
   alarmRecord,
   backupRecord,
   decode,
+  isCoherent,
   journalRecord,
   NO_INCIDENTS,
   settingsRecord,
@@ -94,7 +95,10 @@ export async function loadRecords(
   const keys = new Set([...storedKeys, ...Object.keys((storeIsNew && backup?.records) || {})]);
   const alarms = [...keys]
     .filter((key) => key.startsWith(ALARM_PREFIX))
-    .flatMap((key) => open(key, alarmRecord, (alarm) => alarmKey(alarm.id) === key) ?? [])
+    .flatMap((key) => {
+      const fits = (alarm: Alarm): boolean => alarmKey(alarm.id) === key && isCoherent(alarm);
+      return open(key, alarmRecord, fits) ?? [];
+    })
     .sort((a, b) => a.position - b.position);
   const settings = open(SETTINGS_KEY, settingsRecord) ?? DEFAULT_SETTINGS;
 

@@ -2,7 +2,7 @@ import { MARKET_KINDS } from '@belfry/contract';
 import { z } from 'zod';
 
 import { ALARM_STATES, FETCH_FAILURES, RING_ENDINGS, type Alarm } from '../engine/alarm';
-import { INTERVAL_SEC } from '../engine/limits';
+import { INTERVAL_SEC, SNOOZE_MIN } from '../engine/limits';
 import { THEME_CHOICES, type Settings } from '../engine/settings';
 import { isValid } from '../engine/validation';
 
@@ -48,7 +48,7 @@ export const draftRecord = z.object({
   note: z.string(),
 });
 
-const alarmFields = draftRecord.extend({
+export const alarmRecord = draftRecord.extend({
   id: z.string().min(1),
   position: z.int(),
   state: z.enum(ALARM_STATES),
@@ -80,13 +80,13 @@ const alarmFields = draftRecord.extend({
 
   createdAt: time,
   updatedAt: time,
-});
+}) satisfies z.ZodType<Alarm>;
 
-export const ALARM_FIELDS = alarmFields.keyof().options;
-
-export const alarmRecord: z.ZodType<Alarm> = alarmFields
-  .refine(isValid)
-  .refine((alarm) => alarm.state !== 'ringing' || (alarm.firedAt !== null && alarm.firedReason));
+/** Not a refinement of the record, because zod would then encode every alarm twice. */
+export function isCoherent(alarm: Alarm): boolean {
+  const hasFired = alarm.firedAt !== null && alarm.firedReason !== null;
+  return isValid(alarm) && (alarm.state !== 'ringing' || hasFired);
+}
 
 export const settingsRecord = z.object({
   soundOn: z.boolean(),
@@ -96,8 +96,8 @@ export const settingsRecord = z.object({
   allowMobileData: z.boolean(),
   askedAboutMobileData: z.boolean(),
   defaultIntervalSec: z.int().min(INTERVAL_SEC.min).max(INTERVAL_SEC.max),
-  autoSnoozeMin: z.int().nonnegative().nullable(),
-  snoozeMin: z.int().positive(),
+  autoSnoozeMin: z.int().min(0).max(SNOOZE_MIN.max).nullable(),
+  snoozeMin: z.int().min(SNOOZE_MIN.min).max(SNOOZE_MIN.max),
   hideOfflineNotice: z.boolean(),
   rearmChangeAlarms: z.boolean(),
   locale: z.string(),
