@@ -85,18 +85,19 @@ function edit(alarm: Alarm, changes: Partial<AlarmDraft>, context: Context): Ala
 /** Moves running times back with the clock, so that no snooze or ring grows longer. */
 function setClockBack(alarm: Alarm, byMs: number, { now, series }: Context): Alarm {
   series.dropFrom(now);
-  const shift = (time: number | null): number | null => (time === null ? null : time - byMs);
-  const { frozen, windowStart, lastFetchAt } = alarm;
+  // A phone that boots in 1970 every time would otherwise wind these back to no date at all.
+  const shift = (time: number): number => Math.max(0, time - byMs);
+  const { snoozeUntil, firedAt, frozen, windowStart, lastFetchAt } = alarm;
   const lastSampleAt = series.last?.at ?? -Infinity;
   return {
     ...alarm,
-    snoozeUntil: shift(alarm.snoozeUntil),
-    firedAt: shift(alarm.firedAt),
+    snoozeUntil: snoozeUntil && shift(snoozeUntil),
+    firedAt: firedAt && shift(firedAt),
     // No surviving sample may pass for a later price than the last one.
-    lastFetchAt: lastFetchAt === null ? null : Math.max(lastFetchAt - byMs, lastSampleAt),
+    lastFetchAt: lastFetchAt && Math.max(shift(lastFetchAt), lastSampleAt),
     windowStart: windowStart === null ? null : (series.first?.at ?? now),
     frozen: frozen && {
-      baseline: { ...frozen.baseline, at: frozen.baseline.at - byMs },
+      baseline: { ...frozen.baseline, at: shift(frozen.baseline.at) },
       since: Math.min(frozen.since, now),
     },
     spentRanges: alarm.spentRanges

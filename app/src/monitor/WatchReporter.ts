@@ -1,5 +1,5 @@
 import type { Alarm } from '../engine/alarm';
-import { pauseOf } from '../engine/schedule';
+import { pauseOf, REPLY_ALLOWANCE_MS } from '../engine/schedule';
 import { cannotGetPrices, watchStatus, type WatchStatus } from '../engine/status';
 import { describeTrace } from '../i18n/ringWording';
 import { describeStatus, standingWords } from '../i18n/statusWording';
@@ -18,6 +18,7 @@ export class WatchReporter {
   private readonly reportAt = new Map<string, number>();
   /** The cause that the warning names. Undefined while an earlier run may have left one. */
   private warnedOf: WatchStatus['kind'] | null | undefined;
+  private wasHidden = false;
 
   constructor(private readonly notices: Notices) {}
 
@@ -34,15 +35,8 @@ export class WatchReporter {
     const text = describeStatus(words, status);
     this.showWatching(status.kind === 'idle' ? null : text);
 
-    for (const alarm of alarms.values()) {
-      const troubled = pause !== null || cannotGetPrices(alarm);
-      if (troubled && !this.reportAt.has(alarm.id))
-        this.reportAt.set(alarm.id, uptime + PATIENCE_MS);
-    }
     const hidden = pause === 'offline' && settings.hideOfflineNotice;
-    for (const id of this.reportAt.keys()) {
-      if (hidden || (alarms.get(id)?.state ?? 'off') === 'off') this.reportAt.delete(id);
-    }
+    this.trackTrouble(alarms, { paused: pause !== null, hidden }, uptime);
 
     const times = [...this.reportAt.values()];
     if (this.warnedOf !== null && !times.includes(Infinity)) {
@@ -50,7 +44,7 @@ export class WatchReporter {
       this.warnedOf = null;
     }
     // Whatever is left is about to get a price, or to fail again.
-    if (status.kind === 'watching') return Infinity;
+    if (status.kind === 'watching' || hidden) return Infinity;
     const due = Math.min(...times) <= uptime;
     if (due) for (const id of this.reportAt.keys()) this.reportAt.set(id, Infinity);
     const namesEndedPause = this.warnedOf && this.warnedOf !== 'failing' && this.warnedOf !== pause;
@@ -82,6 +76,26 @@ export class WatchReporter {
     this.speak(words);
     const trace = describeTrace(words, alarm, ring, ring.ending);
     this.notices.post({ id: `trace:${alarm.id}`, ...trace, silent: true });
+  }
+
+  /** A hidden spell offline is no trouble itself, but does not end an alarm's failures either. */
+  private trackTrouble(
+    alarms: MonitorState['alarms'],
+    { paused, hidden }: { paused: boolean; hidden: boolean },
+    uptime: number,
+  ): void {
+    for (const alarm of alarms.values()) {
+      if (this.reportAt.has(alarm.id)) continue;
+      if (paused || cannotGetPrices(alarm)) this.reportAt.set(alarm.id, uptime + PATIENCE_MS);
+    }
+    for (const [id, time] of this.reportAt) {
+      const alarm = alarms.get(id);
+      const isOver = !alarm || alarm.state === 'off' || (hidden && !cannotGetPrices(alarm));
+      if (isOver) this.reportAt.delete(id);
+      // The network's return gets one check in which to bring a price.
+      else if (this.wasHidden) this.reportAt.set(id, Math.max(time, uptime + REPLY_ALLOWANCE_MS));
+    }
+    this.wasHidden = hidden;
   }
 
   private showWatching(text: string | null): void {
