@@ -102,6 +102,10 @@ export class VirtualPhone {
     return this.monitor.create(draftOf(fields));
   }
 
+  edit(id: string, changes: Partial<AlarmDraft>): void {
+    this.monitor.send(id, { type: 'edit', changes });
+  }
+
   alarm(id: string): Alarm {
     const alarm = this.state.alarms.get(id);
     if (!alarm) throw new Error(`There is no alarm "${id}"`);

@@ -18,3 +18,8 @@ export function draftOf(fields: Partial<AlarmDraft>): AlarmDraft {
     ...fields,
   };
 }
+
+/** The fields of a Price Change alarm for a move of `percent` within the frame. */
+export function percentMove(percent: number, timeFrameSec: number): Partial<AlarmDraft> {
+  return { type: 'change', changeMode: 'percent', changeThreshold: percent, timeFrameSec };
+}
