@@ -1,15 +1,19 @@
-import { ALARM_STATES, type AlarmDraft } from '@belfry/app/src/engine/alarm';
-import type { Settings } from '@belfry/app/src/engine/settings';
+import { ALARM_STATES } from '@belfry/app/src/engine/alarm';
+import { draftRecord, settingsRecord } from '@belfry/app/src/storage/records';
 import { z } from 'zod';
 
-// The monitor checks alarms and settings by the app's own rules when it is handed them.
-const fields = <T>(): z.ZodType<Partial<T>> => z.looseObject({}) as z.ZodType<Partial<T>>;
-const settings = fields<Settings>().optional();
-const state = z.enum(ALARM_STATES);
-const alarm = z.object({ id: z.string(), state: state.optional() }).and(fields<AlarmDraft>());
+// Strict, because a misspelt field would otherwise leave a scenario testing something else.
+const settings = settingsRecord.partial().strict().optional();
+const edit = draftRecord
+  .partial()
+  .extend({ id: z.string().min(1) })
+  .strict();
+const alarms = z
+  .array(edit.extend({ state: z.enum(['active', 'off']).optional() }))
+  .refine((all) => new Set(all.map(({ id }) => id)).size === all.length, 'Two alarms share an id');
 
 const observation = z.strictObject({
-  states: z.record(z.string(), state),
+  states: z.record(z.string(), z.enum(ALARM_STATES)),
   tone: z.string().nullable(),
   vibrating: z.boolean(),
   requests: z.int(),
@@ -25,7 +29,7 @@ const step = z
     unlisted: z.boolean(),
     network: z.enum(['wifi', 'mobile', 'offline']),
     settings,
-    edit: alarm,
+    edit,
     turnOff: z.string(),
     snooze: z.string(),
     switchOn: z.string(),
@@ -39,6 +43,6 @@ const step = z
 export type Step = z.infer<typeof step>;
 
 export const scenariosSchema = z.array(
-  z.object({ name: z.string(), settings, alarms: z.array(alarm), steps: z.array(step) }),
+  z.object({ name: z.string(), settings, alarms, steps: z.array(step) }),
 );
 export type Scenario = z.infer<typeof scenariosSchema>[number];
