@@ -35,6 +35,8 @@ export class Ledger {
 
   private readonly moments: Moment[] = [];
   private readonly samplesSeen = new Set<string>();
+  /** For each sample of this run, how often its alarm had fired once it had been judged. */
+  private readonly firingsAfter = new Map<string, number>();
   private savedFrom = 0;
   private backedUpFrom = 0;
   private awaitsBackup: number | null = null;
@@ -43,12 +45,19 @@ export class Ledger {
     return this.savedFrom === this.moments.length - 1;
   }
 
+  get isBackedUp(): boolean {
+    return this.backedUpFrom === this.moments.length - 1;
+  }
+
   record({ alarms, settings }: Reference): void {
     const facts = alarms.map((alarm) => [alarm.id, { ...alarm.facts }] as const);
     this.moments.push({ alarms: new Map(facts), settings });
     for (const alarm of alarms) {
       const newest = alarm.samples.at(-1);
-      if (newest) this.samplesSeen.add(sampleKey(alarm, newest));
+      const key = newest && sampleKey(alarm, newest);
+      if (!key || this.samplesSeen.has(key)) continue;
+      this.samplesSeen.add(key);
+      this.firingsAfter.set(key, alarm.facts.firings);
     }
   }
 
@@ -72,6 +81,7 @@ export class Ledger {
   noteDamage(): void {
     this.savedFrom = this.backedUpFrom;
     this.isMended = false;
+    this.firingsAfter.clear();
     this.noteFaultyDisk();
   }
 
@@ -91,10 +101,12 @@ export class Ledger {
       [...alarms.keys()].filter((id) => ids.includes(id)).join();
     if (this.isMended) everHeld(hasOrder, 'the order of the list');
 
-    return found.alarms.map(({ alarm, samples }) => {
+    const resumed = found.alarms.map(({ alarm, samples }) => {
       const history = moments.flatMap(({ alarms }) => alarms.get(alarm.id) ?? []);
       return this.resumeAlarm(alarm, samples, history);
     });
+    this.firingsAfter.clear();
+    return resumed;
   }
 
   private resumeAlarm(alarm: Alarm, samples: Sample[], history: Facts[]): ReferenceAlarm {
@@ -116,8 +128,11 @@ export class Ledger {
     resumed.facts = { ...facts, warm: windowReady };
     resumed.samples = samples;
     resumed.latest = lastPrice && lastFetchAt ? { at: lastFetchAt, price: lastPrice } : null;
-    const invented = samples.find((sample) => !this.samplesSeen.has(sampleKey(resumed, sample)));
-    assert.equal(invented, undefined, `Alarm ${id} came back with a sample that it never had`);
+    for (const key of samples.map((sample) => sampleKey(resumed, sample))) {
+      assert(this.samplesSeen.has(key), `A sample came back that was never taken: ${key}`);
+      const firings = this.firingsAfter.get(key) ?? 0;
+      assert(firings <= facts.firings, `A sample was saved without its firing: ${key}`);
+    }
     return resumed;
   }
 }

@@ -9,6 +9,7 @@ import { VirtualPhone } from '../virtual/VirtualPhone';
 import { assertAgreement, samplesIn } from './agreement';
 import { Ledger } from './Ledger';
 import { Reference, type ReferenceRequest } from './Reference';
+import { assertBackedUp, assertSamplesMadeWay } from './storageChecks';
 
 interface InFlight {
   request: ReferenceRequest;
@@ -92,18 +93,20 @@ export class Lockstep {
     this.inBurst = false;
     event(clock.now());
     await this.compare();
+    assertSamplesMadeWay(this.phone);
   }
 
   /** A turn whose changes must reach the backup file too. */
-  userTurn(event: (now: number) => void): Promise<void> {
+  async userTurn(event: (now: number) => void): Promise<void> {
     const { reference } = this;
     const summary = (): string =>
       JSON.stringify([reference.settings, reference.alarms.map(({ id, facts }) => [id, facts])]);
-    return this.turn((now) => {
+    await this.turn((now) => {
       const before = summary();
       event(now);
       if (summary() !== before) this.ledger.expectBackup();
     });
+    if (this.ledger.isBackedUp) assertBackedUp(this.phone);
   }
 
   /** Runs the wakes and replies of the next `ms`, or fewer if `stops` says so after one of them. */

@@ -43,8 +43,7 @@ export class ReferenceAlarm {
   /** The samples that have not left by age. */
   get window(): Sample[] {
     if (this.facts.draft.type === 'hit') return this.samples.slice(-120);
-    const newest = this.samples.at(-1)?.at ?? 0;
-    return this.samples.filter((sample) => newest - sample.at <= this.reach);
+    return this.samplesFrom(this.newestAt - this.reach);
   }
 
   get dueAt(): number {
@@ -177,6 +176,10 @@ export class ReferenceAlarm {
     return this.samples.at(-1)?.at ?? -Infinity;
   }
 
+  private samplesFrom(time: number): Sample[] {
+    return this.samples.slice(this.samples.findLastIndex(({ at }) => at < time) + 1);
+  }
+
   private keep(sample: Sample): void {
     if (sample.at === this.newestAt) this.samples.pop();
     this.samples.push(sample);
@@ -203,9 +206,8 @@ export class ReferenceAlarm {
   private rollingBaseline(now: number): number | undefined {
     const previous = this.samples.at(-1);
     if (previous && now - previous.at > 2 * this.frame) this.startWindow();
-    let candidates = this.samples.filter(
-      (each) => now - each.at <= this.reach || each === previous,
-    );
+    let candidates = this.samplesFrom(now - this.reach);
+    if (candidates.length === 0) candidates = this.samples.slice(-1);
     if (!this.facts.warm) {
       candidates = this.window;
       if (now - (candidates[0]?.at ?? now) < this.frame) return undefined;

@@ -1,13 +1,13 @@
 import assert from 'node:assert/strict';
 
 import type { DeletedAlarm } from '@belfry/app/src/monitor/Monitor';
-import { parseChunkKey, SAMPLES_PREFIX } from '@belfry/app/src/storage/keys';
 
 import { draftOf } from '../virtual/drafts';
 import type { WriteKind } from '../virtual/MemoryStorage';
 import { Lockstep } from './Lockstep';
 import { ReferenceAlarm } from './ReferenceAlarm';
 import { MARKETS, type Action, type Damage, type DiskFault, type Restart } from './script';
+import { assertNoSpareChunks } from './storageChecks';
 
 /** A ringing alarm is checked every 10 s, so a wait of hours is cut short. */
 const EVENTS_PER_WAIT = 80;
@@ -97,7 +97,7 @@ export class Simulation extends Lockstep {
     const { phone, reference } = this;
     const { id } = alarm;
     if (action.type === 'edit') {
-      phone.monitor.send(id, { type: 'edit', changes: action.fields });
+      phone.edit(id, action.fields);
       return alarm.edit({ ...alarm.facts.draft, ...action.fields });
     }
     if (action.type === 'button') {
@@ -165,19 +165,15 @@ export class Simulation extends Lockstep {
     this.ledger.noteDamage();
   }
 
-  /** Once the faults are over, all must be saved, and nothing left of a deleted alarm. */
+  /** Once the faults are over, all must be saved, and nothing kept that is not needed. */
   private async finish(): Promise<void> {
-    const { phone, reference } = this;
+    const { phone } = this;
     await this.act({ type: 'disk', fault: null });
     await this.act({ type: 'stall', afterWrites: null });
     await this.wait(10_000);
     assert(!phone.state.saveFailed, 'A failed save was not tried again');
     await this.crash();
     await this.start();
-    const keys = phone.store.keysFrom(SAMPLES_PREFIX);
-    assert.deepEqual(
-      keys.filter((key) => !reference.find(parseChunkKey(key).alarmId)),
-      [],
-    );
+    assertNoSpareChunks(phone);
   }
 }

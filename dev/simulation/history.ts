@@ -2,6 +2,7 @@ import type { AlarmDraft } from '@belfry/app/src/engine/alarm';
 import { z } from 'zod';
 
 import { readJsonFile, runCommand } from '../virtual/command';
+import { percentMove } from '../virtual/drafts';
 import { Simulation } from './Simulation';
 
 const historySchema = z.object({
@@ -34,10 +35,7 @@ const TRIALS: Trial[] = [
 async function play({ prices }: History, trial: Trial): Promise<number> {
   const { ending } = trial;
   const fields: Partial<AlarmDraft> = {
-    type: 'change',
-    changeMode: 'percent',
-    changeThreshold: trial.percent,
-    timeFrameSec: trial.frameSec,
+    ...percentMove(trial.percent, trial.frameSec),
     updateIntervalSec: trial.intervalSec,
     snoozeOnRetrace: ending === 'retrace',
   };
