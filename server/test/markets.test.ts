@@ -184,7 +184,7 @@ describe('traps', () => {
     const proxy = await startProxy({
       '*': [],
       [`${api}/securities`]: [{ asset: 'ACME.US' }],
-      [`${api}/tickers?source=External&interval=1d`]: [{ symbol: 'ACME.US_USDC', lastPrice: '42' }],
+      [`${api}/tickers?interval=1d&source=External`]: [{ symbol: 'ACME.US_USDC', lastPrice: '42' }],
     });
     expect(await proxy.pairs('backpack')).toMatchObject([{ quote: 'USDC', lastPrice: 42 }]);
   });

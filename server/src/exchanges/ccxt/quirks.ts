@@ -167,7 +167,7 @@ export const QUIRKS: Partial<Record<CcxtId, Quirks>> = {
   },
   hyperliquid: {
     lists: { spot: ofTypes(['spot']), contract: ofTypes(['swap', 'hip3']) },
-    // The bare call would also ask each builder's exchange, at a second apiece.
+    // The bare call would also ask each builder's exchange, at half a second apiece.
     request: (market) => (rawField(market, 'hip3') ? tickers({ hip3: true }) : byType(market)),
     needsCurrencies: true,
   },
