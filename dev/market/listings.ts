@@ -2,7 +2,7 @@ import type { Exchange } from '@belfry/contract';
 import type { ExchangeId } from '@belfry/server/exchanges/catalogue';
 import type { Listing } from '@belfry/server/source';
 
-export interface SeededListing {
+interface SeededListing {
   listing: Listing;
   price: number;
 }

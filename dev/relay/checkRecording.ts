@@ -6,7 +6,7 @@ import type { FastifyInstance } from 'fastify';
 import type { Recording } from './recordings';
 import { startRelay } from './startRelay';
 
-export interface Verdict {
+interface Verdict {
   /** `unrecorded` means that the file holds none of the endpoints that the proxy uses. */
   result: 'ok' | 'wrong' | 'not listed' | 'unrecorded';
   notes: string[];

@@ -5,7 +5,7 @@ import { text } from 'node:stream/consumers';
 
 import type { Route } from './recordings';
 
-export interface Relay {
+interface Relay {
   url: string;
   close(): void;
 }

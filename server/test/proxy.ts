@@ -9,7 +9,7 @@ import { buildServer } from '../src/http/buildServer';
 
 export { BINANCE, binanceReplies } from '../../dev/relay/madeUpBinance';
 
-export const START = Date.parse('2027-03-01T12:00:00Z');
+const START = Date.parse('2027-03-01T12:00:00Z');
 export const SECOND = 1000;
 export const MINUTE = 60 * SECOND;
 const STEP_MS = 50;
