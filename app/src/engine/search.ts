@@ -9,6 +9,7 @@ export interface Searchable {
 
 const SHORTEST_CORRECTED = 4;
 const SEPARATORS = /[\s/\-_:·|()]+/g;
+const SPACED_THOUSANDS = /\b\d{1,3}(?: \d{3})+\b/g;
 
 function fold(text: string): string {
   // Normalising is slow on a phone, and thousands of pair names are plain ASCII.
@@ -16,7 +17,13 @@ function fold(text: string): string {
   return plain.toLowerCase().replace(/[,.]/g, '');
 }
 
-const termsOf = (text: string): string[] => fold(text).split(SEPARATORS).filter(Boolean);
+function termsOf(query: string): string[] {
+  const joined = fold(query).replace(SPACED_THOUSANDS, (number) => number.replace(/ /g, ''));
+  return joined.split(SEPARATORS).filter(Boolean);
+}
+
+/** A number is looked for from its first digit: a strike of 80000 is not one of 180000. */
+const needleFor = (term: string): string => (/^\d+$/.test(term) ? ` ${term}` : term);
 
 /**
  * Finds the items that hold every word of a query, whatever its case and separators, best first
@@ -40,12 +47,18 @@ export function createSearch<T>(
 
     const spellings = (term: string): string[] => {
       const isWord = term.length >= SHORTEST_CORRECTED && !/\d/.test(term);
-      if (!isWord || known.some((entry) => entry.all.includes(term))) return [term];
+      const held = [needleFor(term), term].find((each) =>
+        known.some(({ all }) => all.includes(each)),
+      );
+      if (held !== undefined || !isWord) return [held ?? term];
       vocabulary ??= new Fuse([...new Set(known.flatMap((entry) => entry.all.split(' ')))], {
         threshold: 0.25,
         ignoreLocation: true,
       });
-      return vocabulary.search(term, { limit: 5 }).map((result) => result.item);
+      // A different first letter makes a different name: Litecoin is no slip for Bitcoin.
+      return vocabulary
+        .search(term, { limit: 5 })
+        .flatMap(({ item }) => (item[0] === term[0] ? item : []));
     };
     let matches = known;
     for (const term of new Set(terms)) {

@@ -45,12 +45,35 @@ const OTHER_NAMES = new Map([
   ['BTC', ['XBT', 'Bitcoin']],
   ['ETH', ['Ethereum']],
   ['SOL', ['Solana']],
+  ['XRP', ['Ripple']],
+  ['ADA', ['Cardano']],
+  ['AVAX', ['Avalanche']],
   ['DOGE', ['XDG', 'Dogecoin']],
+  ['DOT', ['Polkadot']],
+  ['LINK', ['Chainlink']],
+  ['LTC', ['Litecoin']],
+  ['TRX', ['Tron']],
+  ['XLM', ['Stellar']],
+  ['XMR', ['Monero']],
   ['XAU', ['Gold']],
   ['XAG', ['Silver']],
   ['XPT', ['Platinum']],
   ['XPD', ['Palladium']],
 ]);
+
+const MONTHS =
+  'January February March April May June July August September October November December'.split(
+    ' ',
+  );
+
+/** A dated contract as exchanges write it, "BTC-26Mar27-80000-c", and its month in full. */
+function contractNames({ pairBase, expiry, strike, optionSide }: Market): string[] {
+  if (expiry === null) return [];
+  const date = new Date(expiry);
+  const month = MONTHS[date.getUTCMonth()]!;
+  const day = `${date.getUTCDate()}${month.slice(0, 3)}${date.getUTCFullYear() % 100}`;
+  return [[pairBase, day, strike, optionSide?.[0]].join('-'), month];
+}
 
 /** How a trader might type the market's name. */
 export function searchableMarket(words: Words, market: Market): Searchable {
@@ -58,6 +81,8 @@ export function searchableMarket(words: Words, market: Market): Searchable {
   const bases = [pairBase, ...(OTHER_NAMES.get(pairBase) ?? [])];
   const names = [...bases.map((base) => base + pairQuote), ...bases];
   if (marketKind === 'spot') return { names };
-  const text = `${marketTitle(words, market)} ${marketDetail(words, market)}`;
-  return { names: [...names, symbol], text };
+  // Not an option's detail: "Mark price" would answer to "Mar".
+  const kind = marketKind === 'option' ? words.t('kind.option') : marketDetail(words, market);
+  const text = `${marketTitle(words, market)} ${kind}`;
+  return { names: [...names, symbol, ...contractNames(market)], text };
 }

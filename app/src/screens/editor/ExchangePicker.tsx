@@ -10,8 +10,16 @@ import { useWords } from '../../state/services';
 import { space } from '../../theme/tokens';
 import { PickerList } from './PickerList';
 
-function underCategories(exchanges: readonly Exchange[]): (Category | Exchange)[] {
-  return CATEGORIES.flatMap((category) => {
+const FORMER_NAMES: Partial<Record<string, string>> = {
+  gate: 'Gate.io',
+  htx: 'Huobi',
+  okx: 'OKEx',
+};
+
+/** In a search, the best match's category comes first. */
+function underCategories(exchanges: readonly Exchange[], ranked: boolean): (Category | Exchange)[] {
+  const categories = ranked ? new Set(exchanges.map(({ category }) => category)) : CATEGORIES;
+  return [...categories].flatMap((category) => {
     const members = exchanges.filter((exchange) => exchange.category === category);
     return members.length > 0 ? [category, ...members] : [];
   });
@@ -30,14 +38,14 @@ export function ExchangePicker({ onPick, ...typed }: Props): ReactElement {
     const byName = [...(source.data ?? [])].sort((a, b) =>
       a.name.toLowerCase() < b.name.toLowerCase() ? -1 : 1,
     );
-    return createSearch(byName, ({ id, name }) => ({ names: [name, id] }));
+    return createSearch(byName, ({ id, name }) => ({ names: [name, id, FORMER_NAMES[id] ?? ''] }));
   }, [source.data]);
   return (
     <PickerList
       {...typed}
       source={source}
       searchLabel={t('picker.searchExchanges')}
-      rows={underCategories(search(typed.query))}
+      rows={underCategories(search(typed.query), typed.query.trim() !== '')}
       keyOf={(row) => (typeof row === 'string' ? `category ${row}` : row.id)}
       renderRow={(row) =>
         typeof row === 'string' ? (

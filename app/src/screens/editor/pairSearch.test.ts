@@ -18,12 +18,15 @@ const future = pair('BTC/USD:BTC-270326', 'future', { expiry });
 const gold = pair('XAU/USD', 'bullion');
 const search = createPairSearch(words, exchange, [
   pair('BTC/USD:BTC-270326-80000-P', 'option', { ...option, optionSide: 'put' }),
+  pair('BTC/USD:BTC-270326-18000-P', 'option', { ...option, strike: 18000, optionSide: 'put' }),
+  pair('BTC/USD:BTC-270326-180000-C', 'option', { ...option, strike: 180000, optionSide: 'call' }),
+  { ...call, symbol: 'BTC/USD:BTC-270226-80000-C', expiry: '2027-02-26T08:00:00.000Z' },
   call,
   future,
   gold,
   pair('BTC/USD:BTC', 'future'),
-  ...['AIXBT/USD', 'WBTC/USD', 'ETH/BTC', 'BTC/AUD', 'BTC/USDT', 'BTC/USD'].map((symbol) =>
-    pair(symbol),
+  ...['AIXBT/USD', 'LTC/USD', 'WBTC/USD', 'ETH/BTC', 'BTC/AUD', 'BTC/USDT', 'BTC/USD'].map(
+    (symbol) => pair(symbol),
   ),
 ]);
 
@@ -47,12 +50,24 @@ test.each([
   ['wbtc', 'WBTC/USD'],
   ['btc perp', 'BTC/USD:BTC'],
   ['gold', gold.symbol],
-  ['BTC 26 Mar 2027 80,000 Call', call.symbol],
-  ['80000 call', call.symbol],
+  ['litecoin', 'LTC/USD'],
+  ['btc 80 000 put', 'BTC/USD:BTC-270326-80000-P'],
+  ['BTC-26MAR27-80000-P', 'BTC/USD:BTC-270326-80000-P'],
+  ['BTC-26MAR27-80000-C', call.symbol],
+  ['BTC-26MAR27', future.symbol],
   [call.symbol, call.symbol],
   ['BTC/USD:BTC-270326-80000-P', 'BTC/USD:BTC-270326-80000-P'],
 ])('"%s" finds %s first', (query, symbol) => {
   expect(search(query)[0].symbol).toBe(symbol);
+});
+
+test.each(['BTC 26 Mar 2027 80,000 Call', 'btc mar 80000 call', 'march 80 000 call'])(
+  '"%s" finds that month and strike alone',
+  (query) => expect(search(query)).toEqual([call]),
+);
+
+test('a coin that is not listed is not corrected into another', () => {
+  expect(search('gitcoin')).toEqual([]);
 });
 
 test.each([
