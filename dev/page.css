@@ -5,6 +5,11 @@
   field-sizing: content;
 }
 
+/* A browser would take a finger on the handle for scrolling. */
+#root [data-testid='drag-handle'] {
+  touch-action: none;
+}
+
 aside,
 .system,
 .system-picker {

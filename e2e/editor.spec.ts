@@ -143,3 +143,30 @@ test.describe('where the decimal mark is a comma', () => {
     await expect(app.cards).toContainText('≤ 1 234');
   });
 });
+
+test('an edit is forecast from the baseline that the alarm keeps', async ({ app }) => {
+  await app.setPrice(100);
+  await app.open([FIVE_PERCENT]);
+  await app.simulate('+15 min');
+  await app.feed(104);
+  await app.openEditor();
+  await expect(app.text('From the baseline of 100 that is above 105 or below 95.')).toBeVisible();
+  await app.field('Moves by more than').fill('3');
+  await expect(app.text('already moved that far, so it will ring at once')).toBeVisible();
+  await app.button('Save').click();
+  await expect(app.ringing).toContainText('from 100 to 104');
+});
+
+test('the editor says whether saving rings at once or leaves the alarm off', async ({ app }) => {
+  await app.setPrice(101);
+  await app.open([{ upperLimit: 100 }]);
+  await app.button('Turn off').click();
+  await app.button(/^Upper limit of/).click();
+  await expect(app.text('This alarm is off')).toBeVisible();
+  await app.openEditor();
+  await app.field('Note').fill('only a note');
+  await expect(app.text('This alarm is off')).toBeVisible();
+  await expect(app.text('ring at once')).toBeHidden();
+  await app.field('Upper limit').fill('100.5');
+  await expect(app.text('already past the limit, so it will ring at once')).toBeVisible();
+});

@@ -6,6 +6,7 @@ import { useStore } from 'zustand';
 
 import { Appearance } from './Appearance';
 import { layout } from './components/layout';
+import { TapShield } from './components/TapShield';
 import { ToastHost } from './components/ToastHost';
 import { wordsFor } from './i18n/words';
 import { Navigation } from './navigation/Navigation';
@@ -20,15 +21,19 @@ function Crashed({ resetErrorBoundary }: FallbackProps): ReactElement {
   return <BlockedScreen cause="crashed" onRetry={resetErrorBoundary} />;
 }
 
+/** Of a screen reader, and of a browser's keyboard. */
+const OUT_OF_REACH = { importantForAccessibility: 'no-hide-descendants', inert: true } as const;
+
 function UnderRingingScreen({ children }: { children: ReactElement }): ReactElement {
   const ring = useMonitorState((state) => state.ring);
   return (
     <>
-      <View style={layout.fill} importantForAccessibility={ring ? 'no-hide-descendants' : 'auto'}>
+      <View collapsable={false} style={layout.fill} {...(ring && OUT_OF_REACH)}>
         {children}
-        <ToastHost />
       </View>
-      {ring && <RingingScreen ring={ring} />}
+      {/* A toast's time starts again after a ring, so that Undo does not run out behind one. */}
+      {ring ? <RingingScreen ring={ring} /> : <ToastHost />}
+      <TapShield />
     </>
   );
 }

@@ -111,9 +111,9 @@ export class AppDriver {
     { x = 0, y = 0 }: { x?: number; y?: number },
     midway?: () => Promise<void>,
   ): Promise<void> {
+    await from.hover();
     const box = (await from.boundingBox())!;
     const start = { x: box.x + box.width / 2, y: box.y + box.height / 2 };
-    await this.page.mouse.move(start.x, start.y);
     await this.page.mouse.down();
     // A finger rests for a moment before it moves.
     await this.page.waitForTimeout(200);

@@ -32,34 +32,47 @@ const SCALES: Record<'interval' | 'minutes', Scale> = {
   },
 };
 
+interface Typed {
+  text: string;
+  unit: TimeUnit;
+}
+
+interface OtherProps {
+  scale: Scale;
+  typed: Typed;
+  onType: (typed: Typed) => void;
+  onChoose: (value: number) => void;
+}
+
 function OtherDuration({
   scale,
+  typed: { text, unit },
+  onType,
   onChoose,
-}: {
-  scale: Scale;
-  onChoose: (value: number) => void;
-}): ReactElement {
+}: OtherProps): ReactElement {
   const words = useWords();
-  const [text, setText] = useState('');
-  const [unit, setUnit] = useState(scale.units[0]);
   const [tried, setTried] = useState(false);
 
   const reading = readDuration(text, unit, words.decimalMark);
   const value = (reading.value ?? NaN) / SECONDS_IN[scale.units[0]];
   const problem =
     reading.problem ?? (isWholeWithin(value, scale.range) ? undefined : scale.problem);
-  const submit = (): void => (problem ? setTried(true) : onChoose(value));
+  const submit = (): void => {
+    if (problem) return setTried(true);
+    onType({ text: '', unit });
+    onChoose(value);
+  };
   return (
     <>
       <DurationField
         label={words.t('common.other')}
         value={text}
-        onChangeText={setText}
+        onChangeText={(text) => onType({ text, unit })}
         onSubmitEditing={submit}
         problem={tried ? problem : undefined}
         units={scale.units}
         unit={unit}
-        onUnitChange={setUnit}
+        onUnitChange={(unit) => onType({ text, unit })}
       />
       {text !== '' && <Button kind="primary" label={words.t('list.confirm')} onPress={submit} />}
     </>
@@ -83,6 +96,8 @@ export function DurationRow<Special = never>({
 }: Props<Special>): ReactElement {
   const words = useWords();
   const scale = SCALES[name];
+  // Held here, since the sheet's content is unmounted while an alarm rings.
+  const [typed, setTyped] = useState<Typed>({ text: '', unit: scale.units[0] });
   const { value } = choice;
   const isOwn = typeof value === 'number' && !specials.some((special) => special.value === value);
   const lengths = [...new Set(isOwn ? [...scale.presets, value] : scale.presets)]
@@ -95,7 +110,9 @@ export function DurationRow<Special = never>({
     <ChoiceRow<number | Special>
       {...choice}
       options={[...specials, ...lengths]}
-      renderOther={(choose) => <OtherDuration scale={scale} onChoose={choose} />}
+      renderOther={(choose) => (
+        <OtherDuration scale={scale} typed={typed} onType={setTyped} onChoose={choose} />
+      )}
     />
   );
 }

@@ -1,5 +1,12 @@
-import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
-import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { useEffect, useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import {
+  AccessibilityInfo,
+  Platform,
+  StyleSheet,
+  TextInput,
+  View,
+  type TextInputProps,
+} from 'react-native';
 
 import { useColors, useTextStyle } from '../theme/ThemeContext';
 import { corner, space, TOUCH_SIZE, type ColorRole } from '../theme/tokens';
@@ -78,6 +85,11 @@ export function FieldNote({
   color?: ColorRole;
   children: ReactNode;
 }): ReactElement | null {
+  const spoken = color !== 'muted' && typeof children === 'string' ? children : '';
+  useEffect(() => {
+    // iOS has no live regions.
+    if (spoken && Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(spoken);
+  }, [spoken]);
   if (!children) return null;
   return (
     <Text

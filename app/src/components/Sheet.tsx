@@ -4,10 +4,12 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useMonitorState, useWords } from '../state/services';
+import { useHoldTaps } from '../state/tapGuard';
 import { useColors } from '../theme/ThemeContext';
 import { corner, space } from '../theme/tokens';
 import { IconButton } from './Button';
 import { layout } from './layout';
+import { TapShield } from './TapShield';
 import { Text } from './Text';
 
 interface Props {
@@ -22,6 +24,7 @@ export function Sheet({ title, onClose, children }: Props): ReactElement | null 
   const colors = useColors();
   const { top, bottom } = useSafeAreaInsets();
   const animation = useReducedMotion() ? 'none' : 'fade';
+  useHoldTaps(title);
   if (useMonitorState((state) => state.ring !== null)) return null;
   return (
     <Modal
@@ -54,6 +57,7 @@ export function Sheet({ title, onClose, children }: Props): ReactElement | null 
           </ScrollView>
         </View>
       </KeyboardAvoidingView>
+      <TapShield />
     </Modal>
   );
 }

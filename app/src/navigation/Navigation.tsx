@@ -9,6 +9,7 @@ import { EditorScreen } from '../screens/editor/EditorScreen';
 import { AlarmListScreen } from '../screens/list/AlarmListScreen';
 import { SettingsScreen } from '../screens/SettingsScreen';
 import { useWords } from '../state/services';
+import { holdTaps } from '../state/tapGuard';
 import { useColors } from '../theme/ThemeContext';
 import { DrawerMenu } from './DrawerMenu';
 import type { DrawerRoutes, StackRoutes } from './routes';
@@ -44,7 +45,11 @@ export function Navigation(): ReactElement {
     [background, card],
   );
   return (
-    <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
+    <NavigationContainer
+      theme={theme}
+      documentTitle={{ enabled: false }}
+      onStateChange={() => holdTaps()}
+    >
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Home" component={Home} />
         <Stack.Screen name="Editor" component={EditorScreen} />

@@ -1,12 +1,15 @@
 import { create } from 'zustand';
 
-interface Toast {
-  message: string;
-  action?: { label: string; run: () => void };
+import type { DeletedAlarm } from '../monitor/Monitor';
+
+interface Toasts {
+  message: string | null;
+  /** What Undo would bring back, the last deleted first. */
+  deleted: DeletedAlarm[];
 }
 
-export const useToast = create<{ toast: Toast | null }>(() => ({ toast: null }));
+export const useToasts = create<Toasts>(() => ({ message: null, deleted: [] }));
 
-export function showToast(toast: Toast | null): void {
-  useToast.setState({ toast });
+export function showToast(message: string | null): void {
+  useToasts.setState({ message });
 }

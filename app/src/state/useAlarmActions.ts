@@ -2,7 +2,8 @@ import type { AlarmDraft } from '../engine/alarm';
 import { MAX_ALARMS } from '../engine/limits';
 import { marketTitle } from '../i18n/marketWording';
 import { useServices, useWords } from './services';
-import { showToast } from './toast';
+import { holdTaps } from './tapGuard';
+import { showToast, useToasts } from './toast';
 
 interface AlarmActions {
   /** False, with a message, when no more alarms fit. */
@@ -10,6 +11,7 @@ interface AlarmActions {
   create: (draft: AlarmDraft) => boolean;
   edit: (id: string, changes: Partial<AlarmDraft>) => void;
   remove: (id: string) => void;
+  undoDeletes: () => void;
   moveBy: (id: string, places: number) => void;
 }
 
@@ -22,7 +24,7 @@ export function useAlarmActions(): AlarmActions {
 
   const ensureRoom = (): boolean => {
     const hasRoom = alarms().size < MAX_ALARMS;
-    if (!hasRoom) showToast({ message: t('list.full', { max: MAX_ALARMS }) });
+    if (!hasRoom) showToast(t('list.full', { max: MAX_ALARMS }));
     return hasRoom;
   };
 
@@ -39,15 +41,19 @@ export function useAlarmActions(): AlarmActions {
       monitor.send(id, { type: 'edit', changes });
       const after = alarms().get(id);
       if (after?.state !== 'active' || before === 'active') return;
-      showToast({ message: t('list.rearmed', { pair: marketTitle(words, after) }) });
+      showToast(t('list.rearmed', { pair: marketTitle(words, after) }));
     },
     remove(id) {
       const deleted = monitor.remove(id);
       if (!deleted) return;
-      showToast({
-        message: t('list.deleted', { pair: marketTitle(words, deleted.alarm) }),
-        action: { label: t('common.undo'), run: () => ensureRoom() && monitor.restore(deleted) },
+      useToasts.setState((toasts) => ({ deleted: [deleted, ...toasts.deleted] }));
+    },
+    undoDeletes() {
+      const { deleted } = useToasts.getState();
+      useToasts.setState({
+        deleted: deleted.filter((each) => !(ensureRoom() && monitor.restore(each))),
       });
+      holdTaps();
     },
     moveBy(id, places) {
       const alarm = alarms().get(id);
@@ -56,7 +62,7 @@ export function useAlarmActions(): AlarmActions {
       if (!alarm || index < 0 || index >= total) return;
       monitor.move(id, index);
       const moved = { pair: marketTitle(words, alarm), position: index + 1, total };
-      showToast({ message: t('list.moved', moved) });
+      showToast(t('list.moved', moved));
     },
   };
 }

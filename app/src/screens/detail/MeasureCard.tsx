@@ -6,13 +6,18 @@ import { BigPrice } from '../../components/BigPrice';
 import { Card, Divider } from '../../components/Card';
 import { AlarmChart } from '../../components/chart/AlarmChart';
 import { layout } from '../../components/layout';
-import { StatePill } from '../../components/StatePill';
 import { Text } from '../../components/Text';
 import type { Alarm, Sample } from '../../engine/alarm';
 import { moveSpanSec } from '../../engine/ring';
-import { boundsOf, difference, nearerBound, percentChange } from '../../engine/trigger';
+import {
+  boundsOf,
+  difference,
+  nearerBound,
+  percentChange,
+  type Crossing,
+} from '../../engine/trigger';
 import { fullWindowSize, shownBaseline } from '../../engine/window';
-import { joinFacts, signOf } from '../../i18n/words';
+import { joinFacts, signOf, type Words } from '../../i18n/words';
 import { useServices, useWords } from '../../state/services';
 import { useQuote } from '../../state/useQuote';
 import { moveColor, space } from '../../theme/tokens';
@@ -42,6 +47,17 @@ function Move({ alarm, from, to }: { alarm: Alarm; from: Sample; to: Sample }): 
       {joinFacts(signOf(amount) + words.price(Math.abs(amount)), `${percent} ${span}`)}
     </Text>
   );
+}
+
+function describeDistance(
+  words: Words,
+  price: number,
+  { direction, triggerPrice }: Crossing,
+): string {
+  const passed = direction === 'up' ? price > triggerPrice : price < triggerPrice;
+  return passed
+    ? words.t('detail.passed')
+    : words.signedPercent(percentChange(price, triggerPrice));
 }
 
 /** What the alarm is measuring now. */
@@ -74,7 +90,6 @@ export function MeasureCard({ alarm }: { alarm: Alarm }): ReactElement {
         )}
       </View>
       <View style={layout.row}>
-        <StatePill state={alarm.state} />
         <AlarmOutlook alarmId={alarm.id} />
       </View>
       <AlarmChart alarm={alarm} height={220} />
@@ -93,7 +108,7 @@ export function MeasureCard({ alarm }: { alarm: Alarm }): ReactElement {
         )}
         <Figure
           label={t('detail.toTrigger')}
-          value={nearer && words.signedPercent(percentChange(price ?? 0, nearer.triggerPrice))}
+          value={nearer && describeDistance(words, price ?? 0, nearer)}
         />
         <Figure label={t('detail.samples')} value={t('detail.samplesOf', samples)} />
       </View>

@@ -15,6 +15,7 @@ import { marketDetail, marketTitle } from '../../i18n/marketWording';
 import { joinFacts } from '../../i18n/words';
 import { useLivePrice } from '../../state/marketQueries';
 import { useWords } from '../../state/services';
+import { useForecast } from '../../state/useForecast';
 import { useColors } from '../../theme/ThemeContext';
 import { space } from '../../theme/tokens';
 import { ChangeFields } from './ChangeFields';
@@ -73,6 +74,7 @@ export function AlarmForm({
     ...reading,
     errors: isSubmitted ? reading.problems : {},
     price: livePrice ?? null,
+    forecast: useForecast(alarmId, reading.draft, livePrice ?? null),
   };
   const save = (): void => {
     // The form focuses a wrong text field by itself, and the interval is not one.
@@ -106,11 +108,7 @@ export function AlarmForm({
       >
         <Segmented {...type} label={t('editor.type')} options={types} />
         <Card>
-          {type.value === 'hit' ? (
-            <HitFields {...section} />
-          ) : (
-            <ChangeFields {...section} alarmId={alarmId} />
-          )}
+          {type.value === 'hit' ? <HitFields {...section} /> : <ChangeFields {...section} />}
         </Card>
         <SoundFields {...section} />
         <SnoozeFields {...section} />

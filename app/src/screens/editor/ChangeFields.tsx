@@ -4,56 +4,52 @@ import { Divider } from '../../components/Card';
 import { DurationField } from '../../components/DurationField';
 import { FieldNote } from '../../components/Field';
 import { NumberField } from '../../components/NumberField';
+import { SaveWarning } from '../../components/SaveWarning';
 import { Segmented } from '../../components/Segmented';
 import { Text } from '../../components/Text';
-import { marketKey } from '../../engine/alarm';
 import { boundsOf } from '../../engine/trigger';
-import { warmUpLeftMs } from '../../engine/window';
 import { describeWait } from '../../i18n/statusWording';
-import { useServices, useWords } from '../../state/services';
-import { useLive } from '../../state/useLive';
+import { useWords } from '../../state/services';
 import { FRAME_PRESETS, type SectionProps } from './form';
 import { IntervalField } from './IntervalField';
 import { PriceSentence } from './PriceSentence';
 import { useChoice, useTyped } from './useFormField';
 
-interface Props extends SectionProps {
-  alarmId: string | undefined;
-}
-
-function Forecast({ alarmId, draft, price }: Props): ReactElement {
+function TriggerSentence({ draft, price, forecast }: SectionProps): ReactElement | null {
   const words = useWords();
-  const { monitor } = useServices();
-  const readiness = useLive((now, { alarms }) => {
-    const alarm = alarms.get(alarmId ?? '');
-    const leftMs =
-      alarm && marketKey(alarm) === marketKey(draft)
-        ? warmUpLeftMs(alarm, monitor.seriesOf(alarm.id), now, { ...alarm, ...draft })
-        : (draft.timeFrameSec ?? 0) * 1000;
-    if (leftMs === 0) return words.t('editor.readyNow');
-    return words.t('editor.readyIn', { duration: describeWait(words, leftMs) });
-  });
-  const bounds = boundsOf(draft, price);
+  const { t } = words;
+  if (!forecast) return null;
+  const { baseline, readyInMs } = forecast;
+  const from = baseline ?? price;
+  const bounds = boundsOf(draft, from);
+  const origin = from === price ? 'fromPrice' : 'fromBaseline';
+  const readiness =
+    readyInMs > 0
+      ? t('editor.readyIn', { duration: describeWait(words, readyInMs) })
+      : t('editor.readyNow');
   return (
     <>
       <Divider />
       <FieldNote>
-        {price !== null && (
+        {from !== null && (
           <>
             <PriceSentence
-              sentence={bounds.down === null ? 'editor.triggerUp' : 'editor.triggers'}
-              prices={bounds}
+              sentence={
+                bounds.down === null ? `editor.triggerUp.${origin}` : `editor.triggers.${origin}`
+              }
+              prices={{ ...bounds, price: from }}
             />{' '}
           </>
         )}
-        {readiness}
+        {forecast.state === 'active' && !forecast.ringsAtOnce && readiness}
       </FieldNote>
+      <SaveWarning type="change" forecast={forecast} />
     </>
   );
 }
 
-export function ChangeFields(props: Props): ReactElement {
-  const { draft, problems, errors } = props;
+export function ChangeFields(props: SectionProps): ReactElement {
+  const { draft, errors } = props;
   const words = useWords();
   const { t } = words;
   const threshold = useTyped('changeThreshold');
@@ -95,7 +91,7 @@ export function ChangeFields(props: Props): ReactElement {
         />
       )}
       <IntervalField {...props} />
-      {!problems.changeThreshold && !problems.timeFrameSec && <Forecast {...props} />}
+      <TriggerSentence {...props} />
     </>
   );
 }

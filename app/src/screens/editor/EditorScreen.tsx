@@ -13,6 +13,7 @@ import { pickMarket } from '../../engine/market';
 import { joinFacts } from '../../i18n/words';
 import type { StackRoutes } from '../../navigation/routes';
 import { useServices, useSettings, useWords } from '../../state/services';
+import { useHoldTaps } from '../../state/tapGuard';
 import { useAlarmActions } from '../../state/useAlarmActions';
 import { AlarmForm } from './AlarmForm';
 import { ExchangePicker } from './ExchangePicker';
@@ -43,6 +44,7 @@ export function EditorScreen({
   const [exit, setExit] = useState<'asking' | 'cancelled' | 'done' | null>(null);
 
   const saved = useRef(false);
+  useHoldTaps(step);
 
   const context = market && { market, decimalMark: words.decimalMark, defaultIntervalSec };
   const form = useForm<FormValues, unknown, AlarmDraft>({

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { FieldNote } from '../../components/Field';
 import { LimitHint } from '../../components/LimitHint';
 import { NumberField } from '../../components/NumberField';
+import { SaveWarning } from '../../components/SaveWarning';
 import type { LimitField } from '../../engine/alarm';
 import { useWords } from '../../state/services';
 import type { SectionProps } from './form';
@@ -24,7 +25,7 @@ function Limit({
       unit={draft.priceUnit}
       problem={errors[field]}
     >
-      <LimitHint field={field} limit={draft[field]} price={price} />
+      <LimitHint limit={draft[field]} price={price} />
     </NumberField>
   );
 }
@@ -36,6 +37,7 @@ export function HitFields(props: SectionProps): ReactElement {
       <FieldNote>{t('editor.limitsHint')}</FieldNote>
       <Limit {...props} field="upperLimit" />
       <Limit {...props} field="lowerLimit" />
+      <SaveWarning type="hit" forecast={props.forecast} />
       <IntervalField {...props} />
     </>
   );

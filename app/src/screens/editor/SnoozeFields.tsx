@@ -14,12 +14,12 @@ import type { SectionProps } from './form';
 import { PriceSentence } from './PriceSentence';
 import { useChoice, useTyped } from './useFormField';
 
-function QuietPrices({ draft, problems, price }: SectionProps): ReactElement | null {
+function QuietPrices({ draft, problems, price, forecast }: SectionProps): ReactElement | null {
   const { t } = useWords();
   const { retracePercent, upperLimit, lowerLimit, changeThreshold } = problems;
   if (retracePercent ?? upperLimit ?? lowerLimit ?? changeThreshold) return null;
 
-  const baseline = draft.type === 'change' ? price : null;
+  const baseline = draft.type === 'change' ? (forecast?.baseline ?? price) : null;
   const bounds = boundsOf(draft, baseline);
   const sides = (['up', 'down'] as const).flatMap((direction) => {
     const triggerPrice = bounds[direction];

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { DRAFT_DEFAULTS, type AlarmDraft, type Market, type SoundChoice } from '../../engine/alarm';
+import type { Forecast } from '../../engine/forecast';
 import type { DecimalMark } from '../../engine/numbers';
 import {
   readDuration,
@@ -144,4 +145,5 @@ export interface SectionProps extends FormReading {
   /** The problems to show: none until the first try at saving. */
   errors: Problems;
   price: number | null;
+  forecast: Forecast | null;
 }

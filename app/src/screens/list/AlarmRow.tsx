@@ -1,11 +1,10 @@
 import { memo, useState, type ReactElement } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
 import { useReorderableDrag } from 'react-native-reorderable-list';
 
 import { AlarmOutlook } from '../../components/AlarmOutlook';
 import { Icon } from '../../components/Icon';
 import { layout } from '../../components/layout';
-import { StatePill } from '../../components/StatePill';
 import { Toggle } from '../../components/Toggle';
 import { Touchable } from '../../components/Touchable';
 import { useStackNavigation } from '../../navigation/useStackNavigation';
@@ -13,7 +12,8 @@ import { useMonitorState, useServices, useWords } from '../../state/services';
 import { useAlarmActions } from '../../state/useAlarmActions';
 import { useColors } from '../../theme/ThemeContext';
 import { corner, depth, space, STATE_COLORS } from '../../theme/tokens';
-import { InlineEditor, type InlineField } from './InlineEditor';
+import { InlineEditor } from './InlineEditor';
+import { setInlineEdit, useInlineEdits, type InlineField } from './inlineEdits';
 import { OverrideMarks } from './OverrideMarks';
 import { RowHeading } from './RowHeading';
 import { rowModelOf, type RowModel } from './rowModel';
@@ -27,6 +27,7 @@ function DragHandle({ title }: { title: string }): ReactElement {
   return (
     <Pressable
       role="img"
+      testID="drag-handle"
       tabIndex={-1}
       aria-label={t('list.reorder', { pair: title })}
       hitSlop={space.sm}
@@ -51,11 +52,22 @@ function AlarmCard({ row, draggable, swiping }: CardProps): ReactElement {
   const { monitor } = useServices();
   const actions = useAlarmActions();
   const navigation = useStackNavigation();
-  const [editing, setEditing] = useState<InlineField | null>(null);
+  const edit = useInlineEdits((edits) => edits[id]);
+  // The editor may have changed the alarm's type meanwhile.
+  const editing = edit && (edit.field === 'changeThreshold') === (row.type === 'change');
+  const edited = useMonitorState(({ alarms }) => editing && alarms.get(id));
+  // A row that comes back into view with its field open must not take the keyboard.
+  const [beganHere, setBeganHere] = useState(false);
 
+  const beginEdit = (field: InlineField): void => {
+    if (swiping) return;
+    setBeganHere(true);
+    setInlineEdit(id, { field });
+  };
   const open = (): void => {
     if (swiping) return;
-    setEditing(null);
+    if (edit?.text === undefined) setInlineEdit(id, undefined);
+    Keyboard.dismiss();
     navigation.navigate('Detail', { alarmId: id });
   };
   const spokenActions = [
@@ -88,15 +100,14 @@ function AlarmCard({ row, draggable, swiping }: CardProps): ReactElement {
         >
           <RowHeading row={row} />
         </Touchable>
-        {editing ? (
-          <InlineEditor alarmId={id} field={editing} onDone={() => setEditing(null)} />
+        {edit && edited ? (
+          <InlineEditor alarm={edited} edit={edit} autoFocus={beganHere} />
         ) : (
           <View style={styles.trigger}>
-            <Trigger row={row} onEdit={(field) => !swiping && setEditing(field)} />
+            <Trigger row={row} onEdit={beginEdit} />
           </View>
         )}
         <View style={layout.row}>
-          <StatePill state={state} />
           <AlarmOutlook alarmId={id} />
           <OverrideMarks row={row} />
           <Toggle

@@ -1,56 +1,59 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '../../components/Button';
 import { LimitHint } from '../../components/LimitHint';
 import { NumberField } from '../../components/NumberField';
-import type { LimitField } from '../../engine/alarm';
+import { SaveWarning } from '../../components/SaveWarning';
+import type { Alarm } from '../../engine/alarm';
 import { readNumber } from '../../engine/typed';
 import { findProblems } from '../../engine/validation';
-import { useMonitorState, useWords } from '../../state/services';
+import { useWords } from '../../state/services';
 import { useAlarmActions } from '../../state/useAlarmActions';
 import { useBackButton } from '../../state/useBackButton';
+import { useForecast } from '../../state/useForecast';
 import { space } from '../../theme/tokens';
-
-export type InlineField = LimitField | 'changeThreshold';
+import { setInlineEdit, type InlineEdit } from './inlineEdits';
 
 interface Props {
-  alarmId: string;
-  field: InlineField;
-  onDone: () => void;
+  alarm: Alarm;
+  edit: InlineEdit;
+  autoFocus: boolean;
 }
 
-export function InlineEditor({ alarmId, field, onDone }: Props): ReactElement | null {
+export function InlineEditor({ alarm, edit, autoFocus }: Props): ReactElement {
   const words = useWords();
   const actions = useAlarmActions();
-  const alarm = useMonitorState((state) => state.alarms.get(alarmId));
-  const [text, setText] = useState(() => (alarm?.[field] ? words.number(alarm[field]) : ''));
+  const { field } = edit;
+  const text = edit.text ?? (alarm[field] ? words.number(alarm[field]) : '');
   const [tried, setTried] = useState(false);
+  const onDone = useCallback(() => setInlineEdit(alarm.id, undefined), [alarm.id]);
   useBackButton(useIsFocused() ? onDone : null);
-  if (!alarm) return null;
 
   const unit =
     field === 'changeThreshold' && alarm.changeMode === 'percent' ? '%' : alarm.priceUnit;
   const reading = readNumber(text, words.decimalMark, unit);
   const changes = { [field]: reading.value };
-  const problem = reading.problem ?? Object.values(findProblems({ ...alarm, ...changes }))[0];
+  const draft = { ...alarm, ...changes };
+  const problem = reading.problem ?? Object.values(findProblems(draft))[0];
+  const forecast = useForecast(alarm.id, draft, alarm.lastPrice);
   const confirm = (): void => {
     if (problem) return setTried(true);
-    actions.edit(alarmId, changes);
+    actions.edit(alarm.id, changes);
     onDone();
   };
   return (
     <View style={styles.editor}>
       <NumberField
-        autoFocus
+        autoFocus={autoFocus}
         selectTextOnFocus
         submitBehavior="submit"
         label={words.t(`editor.${field}`)}
         unit={unit}
         value={text}
         problem={tried ? problem : undefined}
-        onChangeText={setText}
+        onChangeText={(typed) => setInlineEdit(alarm.id, { field, text: typed })}
         onSubmitEditing={confirm}
         beside={
           <View style={styles.buttons}>
@@ -64,9 +67,8 @@ export function InlineEditor({ alarmId, field, onDone }: Props): ReactElement | 
           </View>
         }
       >
-        {field !== 'changeThreshold' && (
-          <LimitHint field={field} limit={reading.value} price={alarm.lastPrice} />
-        )}
+        {field !== 'changeThreshold' && <LimitHint limit={reading.value} price={alarm.lastPrice} />}
+        <SaveWarning type={alarm.type} forecast={problem ? null : forecast} />
       </NumberField>
     </View>
   );

@@ -7,6 +7,7 @@ import { Button } from '../../components/Button';
 import { layout } from '../../components/layout';
 import type { Ring } from '../../ports/AlarmNotifier';
 import { useServices, useWords } from '../../state/services';
+import { REACTION_MS, useHoldTaps } from '../../state/tapGuard';
 import { useBackButton } from '../../state/useBackButton';
 import { SchemeContext } from '../../theme/ThemeContext';
 import { PALETTES, space } from '../../theme/tokens';
@@ -20,6 +21,7 @@ export function RingingScreen({ ring }: { ring: Ring }): ReactElement {
   const { t } = useWords();
   const { monitor } = useServices();
   useBackButton(stay);
+  useHoldTaps(ring.alarms.map(({ id, firing }) => `${id} ${firing}`).join(), REACTION_MS);
   useEffect(() => Keyboard.dismiss(), []);
 
   const sole = ring.alarms.length === 1 ? ring.alarms[0] : undefined;
