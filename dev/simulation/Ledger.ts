@@ -15,7 +15,7 @@ interface Moment {
 }
 
 /** What a restart finds in storage. */
-export interface Found {
+interface Found {
   alarms: { alarm: Alarm; samples: Sample[] }[];
   settings: Settings;
 }

@@ -102,8 +102,14 @@ export class Simulation extends Lockstep {
     }
     if (action.type === 'button') {
       const { button } = action;
-      if (button === 'turnOff' || button === 'snooze') phone.press(button, id);
-      else phone.monitor.send(id, { type: button });
+      if (button === 'turnOff' || button === 'snooze') {
+        // In a burst of replies, the newest firing may not be on screen yet, and must go on.
+        const isShown = phone.alarm(id).firingCount === alarm.facts.firings;
+        phone.press(button, id);
+        if (!isShown) return;
+      } else {
+        phone.monitor.send(id, { type: button });
+      }
       return alarm[button](now, reference.settings);
     }
     reference.alarms = reference.alarms.filter((other) => other !== alarm);

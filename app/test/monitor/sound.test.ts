@@ -140,6 +140,18 @@ describe('a press on the lock screen', () => {
     expect(phone.stateOf('a')).toBe('ringing');
   });
 
+  test('does not end a firing that a burst of replies has not shown yet', async () => {
+    const phone = await phoneWith({
+      a: { upperLimit: 100, lowerLimit: 90 },
+      slow: { ...ABOVE_110, exchangeId: 'bitstamp' },
+    });
+    const [fromKraken] = phone.ask(89);
+    await fromKraken();
+    expect(phone.ring.alarms).toMatchObject([{ firing: 1 }]);
+    await phone.outputs.listener.onPress(TURN_OFF);
+    expect(phone.ring.alarms).toMatchObject([{ firing: 2, direction: 'down' }]);
+  });
+
   test('silences at once, but is acknowledged only when it has been saved', async () => {
     const phone = await phoneIn('ringing');
     const acknowledged = vi.fn();
