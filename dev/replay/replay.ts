@@ -5,7 +5,7 @@ import { DEFAULT_TONE_URI } from '@belfry/app/src/engine/sound';
 import { VirtualPhone } from '../virtual/VirtualPhone';
 import type { Observation, Scenario, Step } from './scenario';
 
-export interface Check {
+interface Check {
   at: number;
   observed: Observation;
   mismatches: string[];

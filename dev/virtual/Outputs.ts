@@ -7,7 +7,7 @@ import type {
 import type { Notice, Notices } from '@belfry/app/src/ports/Notices';
 import { createStore } from 'zustand/vanilla';
 
-export interface OutputState {
+interface OutputState {
   ring: Ring | null;
   /** The ids of the alarms whose notification is showing. */
   notified: string[];

@@ -183,7 +183,7 @@ export function marketKey(market: Pick<Market, 'exchangeId' | 'symbol'>): string
   return `${market.exchangeId} ${market.symbol}`;
 }
 
-export function isRetraced(alarm: Alarm): boolean {
+function isRetraced(alarm: Alarm): boolean {
   return alarm.state === 'snoozed' && alarm.snoozeUntil === null;
 }
 

@@ -6,7 +6,7 @@ import type { Alarm, Direction, Trigger } from './alarm';
 const PERCENT = new Decimal('0.01');
 
 /** The prices at which an alarm rings. A side that cannot ring is null. */
-export type Bounds = Record<Direction, number | null>;
+type Bounds = Record<Direction, number | null>;
 
 export interface Crossing {
   direction: Direction;

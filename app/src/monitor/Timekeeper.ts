@@ -8,7 +8,7 @@ const DRIFT_MS = 2000;
 const JOURNAL_LAG_MS = 60_000;
 const OVERSLEPT_MS = JOURNAL_LAG_MS + 45_000;
 
-export interface TimeReading {
+interface TimeReading {
   now: number;
   setBackMs: number;
   /** The span, ending now, in which the monitor should have run and did not. */

@@ -25,7 +25,7 @@ import {
 
 export class NewerFormatError extends Error {}
 
-export interface LoadedRecords {
+interface LoadedRecords {
   alarms: Alarm[];
   settings: Settings;
   journal: Journal;
