@@ -29,6 +29,9 @@ test('the monitor starts as the bundle loads, and every screen that opens shares
 
 test('built without an address, the app says so and watches nothing', async () => {
   const render = await loadBundle();
-  expect(render()).toMatchObject({ type: 'AppWithoutServer', props: { systemLocales: ['ja-JP'] } });
+  expect(render()).toMatchObject({
+    type: 'AppWithoutServer',
+    props: { systemLocales: [{ languageTag: 'ja-JP' }] },
+  });
   expect(startOnPhone).not.toHaveBeenCalled();
 });

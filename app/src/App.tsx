@@ -10,6 +10,7 @@ import { TapShield } from './components/TapShield';
 import { ToastHost } from './components/ToastHost';
 import { wordsFor } from './i18n/words';
 import { Navigation } from './navigation/Navigation';
+import type { SystemLocale } from './ports/Ports';
 import { BlockedScreen } from './screens/BlockedScreen';
 import { RingingScreen } from './screens/ringing/RingingScreen';
 import { createQueryClient } from './state/marketQueries';
@@ -71,7 +72,11 @@ export function App({ services }: { services: Services }): ReactElement {
   );
 }
 
-export function AppWithoutServer({ systemLocales }: { systemLocales: string[] }): ReactElement {
+export function AppWithoutServer({
+  systemLocales,
+}: {
+  systemLocales: SystemLocale[];
+}): ReactElement {
   return (
     <Appearance words={wordsFor('system', systemLocales)} theme="system">
       <BlockedScreen cause="noServer" />

@@ -40,7 +40,7 @@ export const ports: Ports = {
     openSetting: (obstacle) => Promise.resolve(setObstacle(obstacle, false)),
   },
   newId: () => crypto.randomUUID(),
-  systemLocales: () => [...navigator.languages],
+  systemLocales: () => navigator.languages.map((languageTag) => ({ languageTag })),
 };
 
 /** Null while the app's process is not running. */

@@ -71,7 +71,7 @@ export class VirtualPhone {
         subscribe: (listener) => (this.onNetwork = listener),
       },
       newId: () => this.nextId,
-      systemLocales: () => ['en-GB'],
+      systemLocales: () => [{ languageTag: 'en-GB' }],
     });
     await this.running.start();
   }

@@ -22,9 +22,6 @@ function termsOf(query: string): string[] {
   return joined.split(SEPARATORS).filter(Boolean);
 }
 
-/** A number is looked for from its first digit: a strike of 80000 is not one of 180000. */
-const needleFor = (term: string): string => (/^\d+$/.test(term) ? ` ${term}` : term);
-
 /**
  * Finds the items that hold every word of a query, whatever its case and separators, best first
  * and otherwise in their given order. A word that no item holds is taken for a typing mistake.
@@ -45,12 +42,11 @@ export function createSearch<T>(
       return { item, names, all: names + fold(text).replace(SEPARATORS, ' ') };
     }));
 
+    const isHeld = (text: string): boolean => known.some(({ all }) => all.includes(text));
     const spellings = (term: string): string[] => {
-      const isWord = term.length >= SHORTEST_CORRECTED && !/\d/.test(term);
-      const held = [needleFor(term), term].find((each) =>
-        known.some(({ all }) => all.includes(each)),
-      );
-      if (held !== undefined || !isWord) return [held ?? term];
+      // A number counts from its first digit: a strike of 80000 is not one of 180000.
+      if (/^\d+$/.test(term) && isHeld(` ${term}`)) return [` ${term}`];
+      if (term.length < SHORTEST_CORRECTED || /\d/.test(term) || isHeld(term)) return [term];
       vocabulary ??= new Fuse([...new Set(known.flatMap((entry) => entry.all.split(' ')))], {
         threshold: 0.25,
         ignoreLocation: true,

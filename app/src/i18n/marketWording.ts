@@ -7,11 +7,12 @@ export function marketTitle(words: Words, market: Market): string {
   const { pairBase, pairQuote, expiry, strike, optionSide } = market;
   const day = expiry === null ? '' : ` ${words.expiry(expiry)}`;
   if (strike === null || optionSide === null) return `${pairBase}/${pairQuote}${day}`;
-  return `${pairBase}${day} ${words.number(strike)} ${words.t(`market.${optionSide}`)}`;
+  return `${pairBase}${day} ${words.number(strike)} ${words.term(`market.${optionSide}`)}`;
 }
 
 /** What the title leaves unsaid about the price. Empty for a spot market. */
-export function marketDetail({ t }: Words, market: Market): string {
+export function marketDetail(words: Words, market: Market): string {
+  const { t } = words;
   const { symbol, pairQuote, priceUnit } = market;
   switch (market.marketKind) {
     case 'spot':
@@ -23,7 +24,7 @@ export function marketDetail({ t }: Words, market: Market): string {
     case 'future': {
       const settlement = /:([^-]+)/.exec(symbol)?.[1] ?? pairQuote;
       return joinFacts(
-        t(market.expiry === null ? 'market.perpetual' : 'market.future'),
+        words.term(market.expiry === null ? 'market.perpetual' : 'market.future'),
         priceUnit !== pairQuote && t('market.pricedIn', { unit: priceUnit }),
         settlement !== pairQuote && t('market.settledIn', { unit: settlement }),
       );
@@ -82,7 +83,7 @@ export function searchableMarket(words: Words, market: Market): Searchable {
   const names = [...bases.map((base) => base + pairQuote), ...bases];
   if (marketKind === 'spot') return { names };
   // Not an option's detail: "Mark price" would answer to "Mar".
-  const kind = marketKind === 'option' ? words.t('kind.option') : marketDetail(words, market);
+  const kind = marketKind === 'option' ? words.term('kind.option') : marketDetail(words, market);
   const text = `${marketTitle(words, market)} ${kind}`;
   return { names: [...names, symbol, ...contractNames(market)], text };
 }

@@ -23,7 +23,12 @@ test.each([
   ['system', [], 'en'],
   ['ja', ['ru-RU'], 'ja'],
 ])('the setting %s on a phone set to %j speaks %s', (setting, phone, language) => {
-  expect(wordsFor(setting, phone).language).toBe(language);
+  expect(
+    wordsFor(
+      setting,
+      phone.map((languageTag) => ({ languageTag })),
+    ).language,
+  ).toBe(language);
 });
 
 test.each([
@@ -32,9 +37,15 @@ test.each([
   ['system', 'es-ES', '70\u00a0000,5'],
   ['system', 'es-MX', '70,000.5'],
   ['ru', 'en-US', '70\u00a0000,5'],
-  ['ja', 'ru-RU', '70,000.5'],
+  ['en', 'ru-RU', '70\u00a0000,5'],
 ])('the setting %s on a %s phone writes %s', (setting, phone, text) => {
-  expect(wordsFor(setting, [phone]).number(70000.5)).toBe(text);
+  expect(wordsFor(setting, [{ languageTag: phone }]).number(70000.5)).toBe(text);
+});
+
+test('a decimal comma that was set apart from the language is followed', () => {
+  expect(wordsFor('system', [{ languageTag: 'en-US', decimalSeparator: ',' }]).decimalMark).toBe(
+    ',',
+  );
 });
 
 test.each([

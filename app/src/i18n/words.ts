@@ -1,7 +1,8 @@
-import { createInstance, type TFunction } from 'i18next';
+import { createInstance, type ParseKeys, type TFunction } from 'i18next';
 
 import { decimalPlaces, formatNumber, roundComputed, type DecimalMark } from '../engine/numbers';
 import { SECONDS_IN } from '../engine/typed';
+import type { SystemLocale } from '../ports/Ports';
 import { LANGUAGES, type Language } from './languages';
 
 export const i18n = createInstance();
@@ -21,14 +22,25 @@ const LARGEST_PRICE_WITH_CENTS = 1_000_000;
 export class Words {
   readonly t: TFunction;
   readonly decimalMark: DecimalMark;
+  private readonly terms = new Map<ParseKeys, string>();
   private readonly expiries = new Map<number, string>();
 
   constructor(
     readonly language: Language,
     private readonly locale: string,
+    phone: SystemLocale | undefined,
   ) {
     this.t = i18n.getFixedT(language);
-    this.decimalMark = (1.5).toLocaleString(locale).includes(',') ? ',' : '.';
+    // A keypad with only a comma types "2,345", which must not pass for thousands in any language.
+    const keypadMark = phone?.decimalSeparator ?? markOf(phone?.languageTag ?? locale);
+    this.decimalMark = keypadMark === ',' ? ',' : markOf(locale);
+  }
+
+  /** `t` for a word that thousands of markets share, since each lookup is slow on a phone. */
+  term(key: ParseKeys): string {
+    const text = this.terms.get(key) ?? this.t(key);
+    this.terms.set(key, text);
+    return text;
   }
 
   number(value: number, minDecimals = 0): string {
@@ -115,6 +127,9 @@ export function joinFacts(...facts: (string | null | false)[]): string {
   return facts.filter(Boolean).join(' · ');
 }
 
+const markOf = (locale: string): DecimalMark =>
+  (1.5).toLocaleString(locale).includes(',') ? ',' : '.';
+
 const isSameDay = (a: number, b: number): boolean =>
   new Date(a).toDateString() === new Date(b).toDateString();
 
@@ -127,12 +142,14 @@ const isLanguage = (code: string): code is Language => code in LANGUAGES;
 const made = new Map<string, Words>();
 
 /** Numbers and times follow the phone's region, as its keypad does, unless the language differs. */
-export function wordsFor(setting: string, systemLocales: readonly string[]): Words {
-  const language = [setting, ...systemLocales.map(languageOf)].find(isLanguage) ?? 'en';
+export function wordsFor(setting: string, systemLocales: readonly SystemLocale[]): Words {
+  const [phone] = systemLocales;
+  const tags = systemLocales.map(({ languageTag }) => languageTag);
+  const language = [setting, ...tags.map(languageOf)].find(isLanguage) ?? 'en';
   const fits = (tag: string): boolean => setting !== language || languageOf(tag) === language;
-  const locale = systemLocales.find(fits) ?? language;
-  const key = `${language} ${locale}`;
-  const words = made.get(key) ?? new Words(language, locale);
+  const locale = tags.find(fits) ?? language;
+  const key = [language, locale, phone?.languageTag, phone?.decimalSeparator].join(' ');
+  const words = made.get(key) ?? new Words(language, locale, phone);
   made.set(key, words);
   return words;
 }

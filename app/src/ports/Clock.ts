@@ -1,7 +1,7 @@
 export interface Clock {
   /** The phone's clock, in whole milliseconds. The user can set it. */
   now(): number;
-  /** Milliseconds on a clock that nobody sets, to tell a changed clock from passing time. */
+  /** Milliseconds, sleep included, on a clock that nobody can set. */
   uptime(): number;
   /** Calls `wake` once after the delay, never from inside this call. Replaces any earlier request. */
   wakeIn(delayMs: number, wake: () => void): void;

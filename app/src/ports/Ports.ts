@@ -7,6 +7,12 @@ import type { Readiness } from './Readiness';
 import type { Ringtones } from './Ringtones';
 import type { BackupFile, KeyValueStore } from './Storage';
 
+export interface SystemLocale {
+  languageTag: string;
+  /** Where the phone lets it differ from the language's own. */
+  decimalSeparator?: string | null;
+}
+
 /** What the monitor needs of a phone. */
 export interface MonitorPorts {
   clock: Clock;
@@ -17,8 +23,8 @@ export interface MonitorPorts {
   notifier: AlarmNotifier;
   notices: Notices;
   newId(): string;
-  /** The user's languages as BCP 47 tags, the preferred one first. */
-  systemLocales(): string[];
+  /** The preferred one first. */
+  systemLocales(): SystemLocale[];
 }
 
 /** What the screens need besides. */

@@ -1,4 +1,4 @@
-/** The part of AsyncStorage that Belfry uses. `multiSet` writes all or nothing. */
+/** The part of AsyncStorage that Belfry uses. A `multiSet` that rejects may have written a part. */
 export interface KeyValueStore {
   getAllKeys(): Promise<readonly string[]>;
   multiGet(keys: readonly string[]): Promise<readonly (readonly [string, string | null])[]>;

@@ -4,7 +4,8 @@ import { wordsFor } from '../../src/i18n/words';
 import { phoneIn, phoneWith, START } from '../TestPhone';
 
 const RINGS_AT_ONCE = { upperLimit: 100, updateIntervalSec: 3600 };
-const clockAt = (seconds) => wordsFor('en', ['en-GB']).time(START + seconds * 1000);
+const clockAt = (seconds) =>
+  wordsFor('en', [{ languageTag: 'en-GB' }]).time(START + seconds * 1000);
 
 async function expectChangeAfter(phone, seconds, from, to) {
   await phone.runFor(seconds - 1);
