@@ -155,6 +155,7 @@ export const UNSEEN_MARKET = {
   lastFetchAt: null,
   lastError: null,
   failureCount: 0,
+  pastRings: [],
   windowStart: null,
   windowReady: false,
   frozen: null,
@@ -173,7 +174,6 @@ export function newAlarm(draft: AlarmDraft, id: string, position: number, now: n
     firedReason: null,
     furthestPrice: null,
     firingCount: 0,
-    pastRings: [],
     createdAt: now,
     updatedAt: now,
   };

@@ -97,18 +97,10 @@ export function refitWindow(before: Alarm, after: Alarm, series: SampleSeries): 
   return { ...after, windowReady, windowStart: series.first?.at ?? after.windowStart };
 }
 
-/** How long the alarm, edited into `after`, must still collect before it can ring. */
-export function warmUpLeftMs(
-  alarm: Alarm,
-  series: ReadonlySeries,
-  now: number,
-  after: Alarm = alarm,
-): number {
-  if (outlastedByGap(after, series, now)) return frameMs(after);
-  const edited = after !== alarm;
-  if (edited ? readyAfterEdit(alarm, after, series) : alarm.windowReady) return 0;
-  const since = (edited ? unbrokenSince(after, series) : series.first?.at) ?? now;
-  return Math.max(0, since + frameMs(after) - now);
+/** How long the alarm must still collect before it can ring. */
+export function warmUpLeftMs(alarm: Alarm, series: ReadonlySeries, now: number): number {
+  if (outlastedByGap(alarm, series, now)) return frameMs(alarm);
+  return alarm.windowReady ? 0 : Math.max(0, (series.first?.at ?? now) + frameMs(alarm) - now);
 }
 
 /** What the latest price is measured against, for display. */
