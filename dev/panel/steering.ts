@@ -36,7 +36,7 @@ export async function readMarket(params: MarketName): Promise<MarketStatus> {
   return (await http.get<MarketStatus>(CONTROL_PATH, { params })).data;
 }
 
-export async function tellMarket(command: Command): Promise<void> {
+async function tellMarket(command: Command): Promise<void> {
   if (!IS_LIVE) await http.post(CONTROL_PATH, command);
 }
 

@@ -2,7 +2,7 @@ import Decimal from 'big.js';
 
 export type DecimalMark = '.' | ',';
 
-export type ParsedNumber =
+type ParsedNumber =
   | { kind: 'number'; value: number }
   | { kind: 'ambiguous'; readings: [grouped: number, decimal: number] }
   | { kind: 'empty' }

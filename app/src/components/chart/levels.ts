@@ -3,7 +3,7 @@ import { boundsOf, snoozePrice } from '../../engine/trigger';
 import type { Words } from '../../i18n/words';
 import type { ColorRole } from '../../theme/tokens';
 
-export interface Level {
+interface Level {
   price: number;
   label: string;
   color: ColorRole;

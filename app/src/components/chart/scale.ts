@@ -1,6 +1,6 @@
 import type { Sample } from '../../engine/alarm';
 
-export interface Scale {
+interface Scale {
   width: number;
   height: number;
   from: number;

@@ -39,7 +39,7 @@ export interface FormContext {
   defaultIntervalSec: number;
 }
 
-export interface FormReading {
+interface FormReading {
   draft: AlarmDraft;
   problems: Problems;
 }
