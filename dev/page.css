@@ -70,6 +70,16 @@ aside button:disabled {
   background: #232b3b;
 }
 
+.app {
+  display: flex;
+  position: absolute;
+  inset: 0;
+}
+.behind-lock,
+body:has(.behind-lock) > div:not(#root) {
+  visibility: hidden;
+}
+
 .system {
   display: flex;
   flex: 1;

@@ -70,7 +70,9 @@ test('one Undo brings back several alarms, and waits out a ring', async ({ app, 
   await expect(app.cards).toContainText(['first', 'second', 'BTC/USD']);
 });
 
-test('a half-typed limit outlasts a search and a look at the chart', async ({ app }) => {
+test('a half-typed limit outlasts a search and a look at the chart, but not a newer save', async ({
+  app,
+}) => {
   await app.open([{ lowerLimit: 1 }]);
   await app.button(/^Lower limit of/).click();
   await app.field('Lower limit').fill('42');
@@ -82,6 +84,20 @@ test('a half-typed limit outlasts a search and a look at the chart', async ({ ap
   await expect(search).toBeFocused();
   await app.openDetail();
   await app.button('Back').click();
+  await expect(app.field('Lower limit')).toHaveValue('42');
+  await app.openEditor();
+  await app.field('Lower limit').fill('7');
+  await app.button('Save').click();
+  await expect(app.cards).toContainText('≤ 7');
+});
+
+test('an open editor outlasts the lock screen', async ({ app }) => {
+  await app.open();
+  await app.startAlarm();
+  await app.field('Lower limit').fill('42');
+  await app.simulate('Lock');
+  await expect(app.field('Lower limit')).toBeHidden();
+  await app.button('Unlock').click();
   await expect(app.field('Lower limit')).toHaveValue('42');
 });
 

@@ -17,7 +17,8 @@ async function giveAlarmItsOwnFile(app) {
   await app.openEditor();
   await app.button(/^Ringtone/).click();
   await chooseFile(app, NAME, SOUND);
-  await expect(app.radio(NAME)).toBeChecked();
+  await expect(app.radio(`${NAME} Playing`)).toBeChecked();
+  await expect(app.tone).toHaveText(NAME);
   await app.button('Close').click();
   await app.button('Save').click();
   await expect(app.cards.getByLabel('Own ringtone')).toBeVisible();
@@ -48,6 +49,7 @@ test('a file is kept once, and removing it says first what goes back to the defa
   await app.goTo('Settings');
   await app.button('Ringtone Carillon 1 alarm has its own choice').click();
   await chooseFile(app, NAME, SOUND);
+  await app.button(`Stop ${NAME}`).click();
   await expect(app.radio(`${NAME} Used by 1 alarm`)).toBeChecked();
   await app.button(`Remove ${NAME}`).click();
   await expect(
@@ -101,7 +103,7 @@ test('Test ring plays a system sound as a real ring would, and changes no alarm'
   await app.button(/^Ringtone/).click();
   await app.button('System sounds').click();
   await app.button('Chirp').click();
-  await expect(app.radio('Chirp')).toBeChecked();
+  await expect(app.radio('Chirp Playing')).toBeChecked();
   await app.button('Close').click();
   await app.button('Test ring').click();
   await expect(app.tone).toHaveText('Chirp');
@@ -150,4 +152,14 @@ test('several ringing alarms each have their buttons, and the newest is heard', 
   await app.button('Turn off all').click();
   await expect(app.tone).toHaveText('Silent');
   await expect(app.cards).toContainText(['Off', 'Off', 'Snoozed']);
+});
+
+test('silence is warned of on the list and in a Test ring', async ({ app }) => {
+  await app.open([{ lowerLimit: 1 }], { soundOn: false, vibrateOn: false });
+  await expect(app.text('1 alarm will be neither heard nor felt')).toBeVisible();
+  await app.button('Fix').click();
+  await app.toggle('Sound').click();
+  await app.simulate('Mute alarm volume');
+  await app.button('Test ring').click();
+  await expect(app.ringing).toContainText('The alarm volume is at zero');
 });

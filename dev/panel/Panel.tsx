@@ -43,6 +43,11 @@ function SimulationGroups(): ReactElement {
               ))}
             <Action label="Load example alarms" run={() => loadExamples(monitor)} />
           </div>
+          {chosen && !chosen.snoozeOnRetrace && (
+            <p className="quiet">
+              Snooze on retrace is off for this alarm, so it rings on after a wick.
+            </p>
+          )}
         </Group>
       )}
     </>

@@ -7,6 +7,16 @@ import { SystemScreen } from './SystemScreen';
 
 export function PhoneScreen(): ReactElement {
   const { services } = useProcess();
-  const inFront = usePhone(({ process, locked }) => process === 'open' && !locked);
-  return services && inFront ? <App services={services} /> : <SystemScreen />;
+  const locked = usePhone((phone) => phone.locked);
+  const isOpen = usePhone((phone) => phone.process === 'open');
+  return (
+    <>
+      {services && isOpen && (
+        <div className={locked ? 'app behind-lock' : 'app'}>
+          <App services={services} />
+        </div>
+      )}
+      {(locked || !isOpen) && <SystemScreen />}
+    </>
+  );
 }

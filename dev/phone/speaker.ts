@@ -29,7 +29,12 @@ async function withAudio(uri: string, work: (audio: HTMLAudioElement) => unknown
 }
 
 export function canPlay(uri: string): Promise<boolean> {
-  return withAudio(uri, () => undefined).then(
+  // An audio element would also play a film that has no sound.
+  const decode = async (): Promise<AudioBuffer> =>
+    new OfflineAudioContext(1, 1, 8000).decodeAudioData(
+      await (await openTone(uri)).bytes.arrayBuffer(),
+    );
+  return decode().then(
     () => true,
     () => false,
   );

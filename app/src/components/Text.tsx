@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Text as NativeText, type TextProps } from 'react-native';
+import { StyleSheet, Text as NativeText, type TextProps } from 'react-native';
 
 import { useColors, useTextStyle } from '../theme/ThemeContext';
 import type { ColorRole } from '../theme/tokens';
@@ -19,5 +19,8 @@ export function Text({
   ...rest
 }: Props): ReactElement {
   const look = { ...useTextStyle(variant), color: useColors()[color], textAlign: align };
-  return <NativeText {...rest} style={[look, style]} />;
+  return <NativeText {...rest} style={[styles.text, look, style]} />;
 }
+
+// In a browser, a long word would otherwise push its row off the screen.
+const styles = StyleSheet.create({ text: { minWidth: 0, maxWidth: '100%' } });

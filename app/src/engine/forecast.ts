@@ -8,7 +8,7 @@ export interface Forecast {
   /** Once saved, and before any price is judged. */
   state: AlarmState;
   ringsAtOnce: boolean;
-  /** Null while the alarm has no window to measure from. */
+  /** What a Price Change alarm measures from, or will once it is ready. */
   baseline: number | null;
   readyInMs: number;
 }
@@ -34,11 +34,10 @@ export function forecastSave(
     ? transition(edited.alarm, { type: 'edit', changes: changesTo(edited.alarm, draft) }, context)
     : newAlarm(draft, '', 0, now);
   const judged = price === null ? saved : transition(saved, { type: 'price', price }, context);
-  const collecting = isCollecting(judged);
   return {
     state: saved.state,
     ringsAtOnce: judged.firingCount > saved.firingCount,
-    baseline: collecting ? null : (shownBaseline(judged, series)?.price ?? null),
-    readyInMs: collecting ? warmUpLeftMs(judged, series, now) : 0,
+    baseline: shownBaseline(judged, series)?.price ?? null,
+    readyInMs: isCollecting(judged) ? warmUpLeftMs(judged, series, now) : 0,
   };
 }

@@ -63,11 +63,19 @@ export function retracePrice(crossing: Crossing, percent: number, baseline: numb
   return exactRetracePrice(crossing, percent, baseline).toNumber();
 }
 
+/** A margin this wide never snoozes: the other limit rings first. */
+export function ringsOtherWay(trigger: Trigger, direction: Direction, price: number): boolean {
+  return (
+    trigger.type === 'hit' && (hitCrossing(trigger, price)?.direction ?? direction) !== direction
+  );
+}
+
 /** The retrace price of an alarm that is ringing now, if it snoozes on retrace. */
 export function snoozePrice(alarm: Alarm): number | null {
   const { firedReason: reason } = alarm;
   if (alarm.state !== 'ringing' || !alarm.snoozeOnRetrace || !reason) return null;
-  return retracePrice(reason, alarm.retracePercent, reason.move?.from ?? null);
+  const price = retracePrice(reason, alarm.retracePercent, reason.move?.from ?? null);
+  return ringsOtherWay(alarm, reason.direction, price) ? null : price;
 }
 
 export function hasRetraced(alarm: Alarm, price: number): boolean {

@@ -109,10 +109,7 @@ export class Monitor {
 
   /** Rings as the draft would, or as the settings say, until turned off or a real alarm fires. */
   startTestRing(draft: AlarmDraft | null): void {
-    this.loop.turn(() => {
-      this.loop.patch({ testRing: { draft, firing: ++this.testCount } });
-      this.loop.noteIncidents({ failedToneUri: null });
-    });
+    this.loop.turn(() => this.loop.patch({ testRing: { draft, firing: ++this.testCount } }));
   }
 
   dismissIncident(incident: keyof Incidents): void {

@@ -169,8 +169,9 @@ export class MonitorLoop {
     }
     if (unwatched) {
       // A gap that the user has not seen yet must not be hidden by a later one.
-      const from = Math.min(unwatched.from, this.state.incidents.unwatched?.from ?? Infinity);
-      this.noteIncidents({ unwatched: { ...unwatched, from } });
+      const earlier = this.state.incidents.unwatched;
+      const from = Math.min(unwatched.from, earlier?.from ?? Infinity);
+      this.noteIncidents({ unwatched: { ...unwatched, from, inParts: earlier !== null } });
     }
     return now;
   }
@@ -190,10 +191,7 @@ export class MonitorLoop {
     if (alarms.some((alarm) => alarm.state === 'ringing')) this.patch({ testRing: null });
 
     const reportInMs = contain(() => this.reporter.sync(this.state, this.words, this.settledAt));
-    contain(() => {
-      this.patch({ ring: this.ringer.derive(this.state, this.words) });
-      this.ringer.sync(this.state.ring);
-    });
+    contain(() => this.settleRing());
 
     const workAt = Math.min(
       this.poller.nextDueAt(),
@@ -208,6 +206,18 @@ export class MonitorLoop {
     this.timekeeper.expectWake(watching ? Math.max(now, workAt) : null);
     this.save();
     this.publish();
+  }
+
+  private settleRing(): void {
+    let ring = this.ringer.derive(this.state, this.words);
+    const begun = ring?.toneUri !== this.state.ring?.toneUri && ring?.toneUri;
+    if (begun && begun === this.state.incidents.failedToneUri) {
+      // The player tries the tone anew, and says so if it fails again.
+      this.noteIncidents({ failedToneUri: null });
+      ring = this.ringer.derive(this.state, this.words);
+    }
+    this.patch({ ring });
+    this.ringer.sync(ring);
   }
 
   private save(): void {

@@ -1,6 +1,7 @@
 import type { AlarmDraft } from '../engine/alarm';
 import { MAX_ALARMS } from '../engine/limits';
 import { marketTitle } from '../i18n/marketWording';
+import { setInlineEdit } from './inlineEdits';
 import { useServices, useWords } from './services';
 import { holdTaps } from './tapGuard';
 import { showToast, useToasts } from './toast';
@@ -39,6 +40,7 @@ export function useAlarmActions(): AlarmActions {
     edit(id, changes) {
       const before = alarms().get(id)?.state;
       monitor.send(id, { type: 'edit', changes });
+      setInlineEdit(id, undefined);
       const after = alarms().get(id);
       if (after?.state !== 'active' || before === 'active') return;
       showToast(t('list.rearmed', { pair: marketTitle(words, after) }));

@@ -106,7 +106,7 @@ export const settingsRecord = z.object({
 
 const incidents = z.object({
   /** When the phone kept Belfry from watching. */
-  unwatched: timeRange.nullable(),
+  unwatched: timeRange.extend({ inParts: z.boolean() }).nullable(),
   /** Records that were set aside, and of which there was no good copy. */
   unreadableCount: z.int(),
   restoredFromBackup: z.boolean(),

@@ -123,7 +123,18 @@ describe('time in which nothing was watched', () => {
     const phone = await phoneIn('active');
     await phone.downFor(3600);
     await phone.restart();
-    expect(phone.state.incidents.unwatched).toEqual({ from: START, to: START + 3_600_000 });
+    expect(phone.state.incidents.unwatched).toEqual({
+      from: START,
+      to: START + 3_600_000,
+      inParts: false,
+    });
+    await phone.runFor(900);
+    await phone.downFor(900);
+    expect(phone.state.incidents.unwatched).toEqual({
+      from: START,
+      to: START + 5_400_000,
+      inParts: true,
+    });
     phone.monitor.dismissIncident('unwatched');
     await phone.restart();
     expect(phone.state.incidents.unwatched).toBeNull();
@@ -133,7 +144,11 @@ describe('time in which nothing was watched', () => {
     const phone = await phoneIn('active');
     phone.clock.moveTo(START + 600_000);
     await phone.runFor(0);
-    expect(phone.state.incidents.unwatched).toEqual({ from: START, to: START + 600_000 });
+    expect(phone.state.incidents.unwatched).toEqual({
+      from: START,
+      to: START + 600_000,
+      inParts: false,
+    });
   });
 
   test.each([

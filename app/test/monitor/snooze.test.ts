@@ -139,3 +139,9 @@ describe('the history of rings', () => {
     expect(kept).toEqual(peaks.slice(5).reverse());
   });
 });
+
+test('a margin that reaches past the other limit promises no snooze', async () => {
+  const limits = { lowerLimit: 95, upperLimit: 100 };
+  const phone = await phoneWith({ a: { ...limits, snoozeOnRetrace: true, retracePercent: 50 } });
+  expect(phone.ring.alarms).toMatchObject([{ retrace: null }]);
+});

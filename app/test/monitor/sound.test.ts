@@ -202,8 +202,10 @@ test('a tone that gave way to the default is named until the user has seen it', 
   phone.outputs.listener.onToneFailed(OWN_FILE);
   const warning = 'Rooster.mp3 could not be played. The default tone rings in its place.';
   expect(phone.ring.alarms).toMatchObject([{ warning }]);
+  await phone.runFor(10);
+  phone.press('snooze', 'a');
   await phone.restart();
   expect(phone.state.incidents.failedToneUri).toBe(OWN_FILE);
-  phone.monitor.dismissIncident('failedToneUri');
+  await phone.runFor(300);
   expect(phone.ring).toMatchObject({ toneUri: OWN_FILE, alarms: [{ warning: null }] });
 });

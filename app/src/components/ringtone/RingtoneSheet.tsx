@@ -39,8 +39,11 @@ export function RingtoneSheet({ value, defaultLabel, onChange, onClose }: Props)
     setAdding(true);
     const result = await addition;
     setAdding(false);
-    if (result && 'uri' in result) onChange(result.uri);
-    else if (result) setRefusal(result.refusal);
+    if (!result) return;
+    if ('refusal' in result) return setRefusal(result.refusal);
+    onChange(result.uri);
+    // Only an ear can tell that a sound is too quiet to wake anyone.
+    setPlaying(result.uri);
   };
 
   if (removing) {

@@ -6,7 +6,7 @@ import { DurationRow } from '../../components/DurationRow';
 import { FieldNote } from '../../components/Field';
 import { NumberField } from '../../components/NumberField';
 import { SwitchRow } from '../../components/Row';
-import { boundsOf, hitCrossing, retracePrice } from '../../engine/trigger';
+import { boundsOf, retracePrice, ringsOtherWay } from '../../engine/trigger';
 import { describeAutoSnooze } from '../../i18n/statusWording';
 import { useSettings, useWords } from '../../state/services';
 import { space } from '../../theme/tokens';
@@ -30,9 +30,7 @@ function QuietPrices({ draft, problems, price, forecast }: SectionProps): ReactE
     };
   });
   const stopsAtBaseline = sides.some((side) => side.price === baseline);
-  const passesOtherLimit = sides.some(
-    (side) => (hitCrossing(draft, side.price) ?? side).direction !== side.direction,
-  );
+  const passesOtherLimit = sides.some((side) => ringsOtherWay(draft, side.direction, side.price));
   return (
     <View>
       {sides.map((side) => (

@@ -8,12 +8,12 @@ import { layout } from '../../components/layout';
 import { Toggle } from '../../components/Toggle';
 import { Touchable } from '../../components/Touchable';
 import { useStackNavigation } from '../../navigation/useStackNavigation';
+import { setInlineEdit, useInlineEdits, type InlineField } from '../../state/inlineEdits';
 import { useMonitorState, useServices, useWords } from '../../state/services';
 import { useAlarmActions } from '../../state/useAlarmActions';
 import { useColors } from '../../theme/ThemeContext';
 import { corner, depth, space, STATE_COLORS } from '../../theme/tokens';
 import { InlineEditor } from './InlineEditor';
-import { setInlineEdit, useInlineEdits, type InlineField } from './inlineEdits';
 import { OverrideMarks } from './OverrideMarks';
 import { RowHeading } from './RowHeading';
 import { rowModelOf, type RowModel } from './rowModel';
@@ -53,9 +53,7 @@ function AlarmCard({ row, draggable, swiping }: CardProps): ReactElement {
   const actions = useAlarmActions();
   const navigation = useStackNavigation();
   const edit = useInlineEdits((edits) => edits[id]);
-  // The editor may have changed the alarm's type meanwhile.
-  const editing = edit && (edit.field === 'changeThreshold') === (row.type === 'change');
-  const edited = useMonitorState(({ alarms }) => editing && alarms.get(id));
+  const edited = useMonitorState(({ alarms }) => edit && alarms.get(id));
   // A row that comes back into view with its field open must not take the keyboard.
   const [beganHere, setBeganHere] = useState(false);
 
@@ -83,7 +81,7 @@ function AlarmCard({ row, draggable, swiping }: CardProps): ReactElement {
       testID="alarm-card"
       accessible={false}
       tabIndex={-1}
-      onPress={editing ? undefined : open}
+      onPress={edit ? undefined : open}
       style={[styles.card, surface]}
     >
       <View style={[layout.centered, styles.gutter]}>

@@ -9,12 +9,12 @@ import { SaveWarning } from '../../components/SaveWarning';
 import type { Alarm } from '../../engine/alarm';
 import { readNumber } from '../../engine/typed';
 import { findProblems } from '../../engine/validation';
+import { setInlineEdit, type InlineEdit } from '../../state/inlineEdits';
 import { useWords } from '../../state/services';
 import { useAlarmActions } from '../../state/useAlarmActions';
 import { useBackButton } from '../../state/useBackButton';
 import { useForecast } from '../../state/useForecast';
 import { space } from '../../theme/tokens';
-import { setInlineEdit, type InlineEdit } from './inlineEdits';
 
 interface Props {
   alarm: Alarm;
@@ -28,8 +28,8 @@ export function InlineEditor({ alarm, edit, autoFocus }: Props): ReactElement {
   const { field } = edit;
   const text = edit.text ?? (alarm[field] ? words.number(alarm[field]) : '');
   const [tried, setTried] = useState(false);
-  const onDone = useCallback(() => setInlineEdit(alarm.id, undefined), [alarm.id]);
-  useBackButton(useIsFocused() ? onDone : null);
+  const cancel = useCallback(() => setInlineEdit(alarm.id, undefined), [alarm.id]);
+  useBackButton(useIsFocused() ? cancel : null);
 
   const unit =
     field === 'changeThreshold' && alarm.changeMode === 'percent' ? '%' : alarm.priceUnit;
@@ -41,7 +41,6 @@ export function InlineEditor({ alarm, edit, autoFocus }: Props): ReactElement {
   const confirm = (): void => {
     if (problem) return setTried(true);
     actions.edit(alarm.id, changes);
-    onDone();
   };
   return (
     <View style={styles.editor}>
@@ -63,7 +62,7 @@ export function InlineEditor({ alarm, edit, autoFocus }: Props): ReactElement {
               label={words.t('list.confirm')}
               onPress={confirm}
             />
-            <IconButton icon="x" color="muted" label={words.t('common.cancel')} onPress={onDone} />
+            <IconButton icon="x" color="muted" label={words.t('common.cancel')} onPress={cancel} />
           </View>
         }
       >

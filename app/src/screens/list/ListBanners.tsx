@@ -1,7 +1,10 @@
+import { DrawerActions, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { Banner } from '../../components/Banner';
+import { ObstacleBanners } from '../../components/ObstacleBanners';
 import { SaveFailedBanner } from '../../components/SaveFailedBanner';
+import { isUnnoticed } from '../../engine/sound';
 import { describeToneFailure } from '../../i18n/soundWording';
 import {
   useMonitorState,
@@ -10,7 +13,6 @@ import {
   useSettings,
   useWords,
 } from '../../state/services';
-import { useObstacles } from '../../state/useObstacles';
 
 function NetworkBanner(): ReactElement | null {
   const { t } = useWords();
@@ -35,18 +37,28 @@ function NetworkBanner(): ReactElement | null {
 function ReadinessBanners(): ReactElement {
   const { t } = useWords();
   const { readiness } = useServices().ports;
+  const navigation = useNavigation();
+  // An alarm whose own sound is off is marked on its card instead.
+  const silenced = useMonitorState(
+    ({ alarms, settings }) =>
+      [...alarms.values()].filter(
+        (alarm) =>
+          alarm.state !== 'off' && alarm.soundOverride === null && isUnnoticed(alarm, settings),
+      ).length,
+  );
   return (
     <>
-      {useObstacles().map((obstacle) => {
-        const fix = (): void => void readiness.openSetting(obstacle).catch(console.error);
-        return (
-          <Banner
-            key={obstacle}
-            message={t(`obstacle.${obstacle}`)}
-            action={{ label: t('banner.fix'), onPress: fix }}
-          />
-        );
-      })}
+      <ObstacleBanners />
+      {silenced > 0 && (
+        <Banner
+          icon="volumeX"
+          message={t('banner.silenced', { count: silenced })}
+          action={{
+            label: t('banner.fix'),
+            onPress: () => navigation.dispatch(DrawerActions.jumpTo('settings')),
+          }}
+        />
+      )}
       {!readiness.watchesInBackground && (
         <Banner icon="info" color="muted" message={t('banner.foregroundOnly')} />
       )}
@@ -69,7 +81,11 @@ function IncidentBanners(): ReactElement {
   const messages = [
     [
       'unwatched',
-      unwatched && t('banner.unwatched', { from: when(unwatched.from), to: when(unwatched.to) }),
+      unwatched &&
+        t(unwatched.inParts ? 'banner.interrupted' : 'banner.unwatched', {
+          from: when(unwatched.from),
+          to: when(unwatched.to),
+        }),
     ],
     ['unreadableCount', count > 0 && t('banner.unreadable', { count })],
     ['restoredFromBackup', restoredFromBackup && t('banner.restored')],

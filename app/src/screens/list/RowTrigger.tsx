@@ -7,11 +7,11 @@ import { layout } from '../../components/layout';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { warmUpLeftMs } from '../../engine/window';
+import type { InlineField } from '../../state/inlineEdits';
 import { useServices, useWords } from '../../state/services';
 import { useLive } from '../../state/useLive';
 import { useColors } from '../../theme/ThemeContext';
 import { corner, moveColor, space, STATE_COLORS } from '../../theme/tokens';
-import type { InlineField } from './inlineEdits';
 import { SPARKLINE, type RowModel } from './rowModel';
 
 /** Limits with more characters than this between them leave no room for a track. */

@@ -47,6 +47,7 @@ export function SoleAlarm({ alarm }: Props): ReactElement {
   const charted = useMonitorState((state) => state.alarms.get(alarm.id));
   return (
     <>
+      {alarm.warning !== null && <Banner message={alarm.warning} />}
       <View>
         <Text variant="display" role="heading" align="center">
           {alarm.title}
@@ -71,7 +72,6 @@ export function SoleAlarm({ alarm }: Props): ReactElement {
           {joinFacts(alarm.firedAt, alarm.retrace)}
         </Text>
       </View>
-      {alarm.warning !== null && <Banner message={alarm.warning} />}
       {charted && (
         <Card>
           <AlarmChart alarm={charted} height={140} firedSideOnly />

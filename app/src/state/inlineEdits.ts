@@ -1,6 +1,6 @@
 import { create } from 'zustand';
 
-import type { LimitField } from '../../engine/alarm';
+import type { LimitField } from '../engine/alarm';
 
 export type InlineField = LimitField | 'changeThreshold';
 
