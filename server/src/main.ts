@@ -1,12 +1,11 @@
-import closeWithGrace from 'close-with-grace';
 import { pino } from 'pino';
 
 import { liveSources } from './exchanges/liveSources';
 import { buildServer } from './http/buildServer';
-import { LONGEST_DRAIN_MS } from './http/drain';
 import { readSettings } from './settings';
 
 const log = pino();
+process.on('uncaughtExceptionMonitor', (err) => log.fatal({ err }, 'crashed'));
 
 try {
   const settings = readSettings(process.env);
@@ -15,10 +14,14 @@ try {
     rateLimitPerMinute: settings.RATE_LIMIT_PER_MINUTE,
     trustProxy: settings.TRUST_PROXY,
   });
-  closeWithGrace({ delay: LONGEST_DRAIN_MS + 500, logger: log }, async ({ err, signal }) => {
-    log[err ? 'fatal' : 'info']({ err, signal }, 'shutting down');
-    await server.close();
-  });
+  // Under npm, Ctrl-C arrives twice, so a second signal must not cut the drain short.
+  let closing: Promise<void> | undefined;
+  for (const signal of ['SIGINT', 'SIGTERM']) {
+    process.on(signal, () => {
+      log.info({ signal }, 'shutting down');
+      closing ??= server.close().then(() => process.exit());
+    });
+  }
   await server.listen({ port: settings.PORT, host: settings.HOST });
 } catch (error) {
   console.error(error instanceof Error ? error.message : error);

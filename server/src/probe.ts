@@ -1,8 +1,6 @@
 import pMap from 'p-map';
-import { pino } from 'pino';
 
 import { liveSources } from './exchanges/liveSources';
-import { Feeds } from './feeds/Feeds';
 import { probeExchange } from './probeExchange';
 import { readSettings } from './settings';
 import { exchangeIdOf } from './source';
@@ -18,22 +16,23 @@ async function probe(asked: string[]): Promise<boolean> {
     chosen,
     async (source) => {
       const { id } = source;
-      const feeds = new Feeds([source], { now: Date.now, log: pino({ enabled: false }) });
-      const finding = await probeExchange(feeds, id);
-      console.error(`[${++done}/${chosen.length}] ${id}: ${finding.problem ? 'BROKEN' : 'ok'}`);
+      const finding = await probeExchange(source);
+      console.error(`[${++done}/${chosen.length}] ${id}: ${finding.result}`);
       return { id, ...finding };
     },
     { concurrency: 8 },
   );
 
-  const rows = findings.map(({ id, problem, ...found }) => [
-    id,
-    { result: problem ? 'BROKEN' : 'ok', ...found },
+  console.table(Object.fromEntries(findings.map((finding) => [finding.id, finding])), [
+    'result',
+    'pairs',
+    'symbol',
+    'price',
   ]);
-  console.table(Object.fromEntries(rows));
   const broken = findings.filter(({ problem }) => problem);
   for (const { id, problem } of broken) console.log(`${id}: ${problem}`);
-  console.log(`${findings.length - broken.length} of ${findings.length} exchanges gave a price.`);
+  const priced = findings.filter(({ price }) => price);
+  console.log(`${priced.length} of ${findings.length} exchanges gave a price.`);
   return broken.length === 0;
 }
 

@@ -1,12 +1,15 @@
 import type { Pair } from '@belfry/contract';
+import pMap from 'p-map';
+import { pino } from 'pino';
 
 import { Fault } from './Fault';
-import type { Feeds } from './feeds/Feeds';
+import { Feeds } from './feeds/Feeds';
+import type { Section, Source } from './source';
 
 /** One quiet market does not make an exchange broken. */
 const PAIRS_TRIED = 3;
 
-export interface Finding {
+interface Finding {
   pairs?: number;
   symbol?: string;
   price?: number;
@@ -19,8 +22,13 @@ const likelihood = ({ base, lastPrice, marketKind }: Pair): number =>
   (base === 'BTC' || base === 'XAU' ? 2 : 0) +
   (marketKind === 'future' ? 0 : 1);
 
-/** Asks an exchange what a phone would: its pairs, then a price. */
-export async function probeExchange(feeds: Feeds, id: string): Promise<Finding> {
+/** Asks what a phone would: the pairs, then a price. */
+async function probeSection(source: Source, section: Section): Promise<Finding> {
+  const { id } = source;
+  const feeds = new Feeds([{ ...source, sections: [section] }], {
+    now: Date.now,
+    log: pino({ enabled: false }),
+  });
   let pairs: Pair[] | undefined;
   try {
     pairs = (await feeds.pairs(id)).value;
@@ -35,4 +43,23 @@ export async function probeExchange(feeds: Feeds, id: string): Promise<Finding> 
     const { reason, detail } = Fault.from(error);
     return { pairs: pairs?.length ?? 0, problem: `${reason}: ${detail.replace(/\s+/g, ' ')}` };
   }
+}
+
+/** Section by section, since a host can be blocked from an exchange's futures and not its spot. */
+export async function probeExchange(source: Source): Promise<Finding & { result: string }> {
+  const findings = await pMap(source.sections, (section) => probeSection(source, section), {
+    concurrency: 1,
+  });
+  const priced = findings.find(({ price }) => price);
+  const problem = findings
+    .flatMap((each, index) =>
+      each.problem ? `${source.sections[index]!.segment} markets, ${each.problem}` : [],
+    )
+    .join('; ');
+  return {
+    result: priced ? (problem ? 'PARTLY' : 'ok') : 'BROKEN',
+    ...priced,
+    pairs: findings.reduce((sum, { pairs = 0 }) => sum + pairs, 0),
+    problem,
+  };
 }

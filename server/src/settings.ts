@@ -3,8 +3,7 @@ import { z } from 'zod';
 const trustedPeer = z.union([
   z.ipv4(),
   z.ipv6(),
-  z.cidrv4(),
-  z.cidrv6(),
+  z.union([z.cidrv4(), z.cidrv6()]).refine((range) => !range.endsWith('/0')),
   z.enum(['loopback', 'linklocal', 'uniquelocal']),
 ]);
 
@@ -22,7 +21,7 @@ const settingsSchema = z.object({
         .toLowerCase()
         .refine(
           (peers) => peers.split(',').every((peer) => trustedPeer.safeParse(peer.trim()).success),
-          'Expected true, false, or addresses and CIDR ranges with commas between them',
+          'Expected true, false, or addresses and CIDR ranges (not /0) with commas between them',
         ),
     ])
     .default(false),

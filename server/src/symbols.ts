@@ -1,4 +1,5 @@
 export const MAX_SYMBOL_LENGTH = 80;
+const DAY_MS = 24 * 60 * 60_000;
 
 // Real names hold spaces, lower case and Chinese, so only the separators are ruled out.
 const SYMBOL = /^[^/:,\p{C}]+\/[^/:,\p{C}]+(:[^/:,\p{C}]+)?$/u;
@@ -38,6 +39,9 @@ export function shapeOf(symbol: string): Shape {
     expiryDay: day ? Date.parse(`20${year}-${month}-${day}`) : undefined,
   };
 }
+
+export const isPastExpiry = (symbol: string, now: number): boolean =>
+  now >= (shapeOf(symbol).expiryDay ?? Infinity) + DAY_MS;
 
 export function isInSegment(symbol: string, segment: Segment): boolean {
   if (segment === 'all') return true;

@@ -91,7 +91,7 @@ test.each([
   const replies = await proxy.finish(Promise.all(callers));
   expect(replies.filter((each) => each.status !== 502)).toEqual([]);
 
-  const isPlain = ({ url, redirect }) => url.startsWith('https://') && redirect === 'error';
+  const isPlain = ({ url, redirect }) => url.startsWith('https://') && redirect === 'manual';
   expect(proxy.requests.length).toBeGreaterThanOrEqual(IDS.length);
   expect(proxy.requests.filter((request) => !isPlain(request))).toEqual([]);
 });

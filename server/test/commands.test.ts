@@ -9,6 +9,10 @@ import { binanceReplies, routesOf } from '../../dev/relay/madeUpBinance';
 import { startRelay } from '../../dev/relay/startRelay';
 
 const cwd = new URL('..', import.meta.url);
+const REPLIES = {
+  ...binanceReplies('spot', { BTC: 70_000 }),
+  'https://api.gold-api.com/price/': { price: 4100 },
+};
 
 beforeAll(() => {
   execSync('npm run build', { cwd });
@@ -16,7 +20,7 @@ beforeAll(() => {
 
 /** Runs a built entry point, with every exchange behind a relay on loopback. */
 async function run({ onTestFinished }, args, { env, onRequest } = {}) {
-  const relay = await startRelay(routesOf(binanceReplies('spot', { BTC: 70_000 })), { onRequest });
+  const relay = await startRelay(routesOf(REPLIES), { onRequest });
   const child = spawn(process.execPath, args, {
     cwd,
     env: { PORT: '0', EXCHANGE_RELAY_URL: relay.url, ...env },
@@ -43,11 +47,14 @@ async function startServer(context, options?) {
 }
 
 describe.concurrent('the server', () => {
-  test('answers the request under way when told to stop, then exits cleanly', async (context) => {
+  test('answers the request under way however often it is told to stop, then exits cleanly', async (context) => {
     let stopping;
     const server = await startServer(context, {
       // The exchange answers only once the shutdown has begun.
-      onRequest: () => (stopping ??= server.child.kill('SIGTERM') && server.nextLog()),
+      async onRequest() {
+        await (stopping ??= server.child.kill('SIGTERM') && server.nextLog());
+        server.child.kill('SIGINT');
+      },
     });
     const reply = await fetch(`${server.url}/exchanges/binance/prices?pairs=BTC/USDT`);
     context.expect((await reply.json()).prices).toEqual({ 'BTC/USDT': 70_000 });
@@ -70,11 +77,21 @@ describe.concurrent('the server', () => {
 
 describe.concurrent('the probe', () => {
   test('shows progress, a price for each exchange that works, and why others do not', async (context) => {
-    const { out, errors, code } = await runToEnd(context, ['dist/probe.js', 'Binance', 'valr']);
-    context.expect(errors).toMatch(/^(\[[12]\/2\] (valr: BROKEN|binance: ok)\n){2}$/);
-    context.expect(out).toMatch(/binance.*ok.*BTC\/USDT.*70000/);
-    context.expect(out).toContain('valr: unavailable: HTTP 404 from https://api.valr.com/');
-    context.expect(out).toContain('1 of 2 exchanges gave a price.');
+    const { out, errors, code } = await runToEnd(context, [
+      'dist/probe.js',
+      'Binance',
+      'goldapi',
+      'valr',
+    ]);
+    context
+      .expect(errors)
+      .toMatch(/^(\[[123]\/3\] (valr: BROKEN|binance: PARTLY|goldapi: ok)\n){3}$/);
+    context.expect(out).toMatch(/binance.*PARTLY.*BTC\/USDT.*70000/);
+    context.expect(out).toContain('binance: linear markets, unavailable: HTTP 404');
+    context
+      .expect(out)
+      .toContain('valr: all markets, unavailable: HTTP 404 from https://api.valr.com/');
+    context.expect(out).toContain('2 of 3 exchanges gave a price.');
     context.expect(code).toBe(1);
   });
 

@@ -28,6 +28,7 @@ test.each([
   ['PORT', '70000'],
   ['RATE_LIMIT_PER_MINUTE', '0'],
   ['TRUST_PROXY', 'nginx'],
+  ['TRUST_PROXY', '0.0.0.0/0'],
   ['EXCHANGE_RELAY_URL', 'localhost:9100'],
 ])('%s="%s" is refused by name', (name, given) => {
   expect(() => readSettings({ [name]: given })).toThrow(name);

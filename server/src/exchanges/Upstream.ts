@@ -40,11 +40,13 @@ export class Upstream {
     const timer = setTimeout(() => abort.abort(), timeout);
     try {
       const { signal } = abort;
-      const init: RequestInit = { method, headers, body, signal, redirect: 'error' };
+      const init: RequestInit = { method, headers, body, signal, redirect: 'manual' };
       const response = await this.network.fetch(this.route(url), init);
       if (!response.ok) throw this.refusal(url, response);
       if (!response.body) throw new Fault('bad_reply', `No body from ${url}`);
-      return await getStream(response.body, { maxBuffer: MAX_REPLY_CHARACTERS });
+      // Node's fetch can lose its link to the signal in a garbage collection, and read for ever.
+      const text = response.body.pipeThrough(new TextDecoderStream(), { signal });
+      return await getStream(text, { maxBuffer: MAX_REPLY_CHARACTERS });
     } catch (error) {
       const timedOut = abort.signal.aborted;
       // Frees the connection of a body that was left unread.
@@ -68,8 +70,9 @@ export class Upstream {
   private refusal(url: string, { status, headers }: Response): Fault {
     const detail = `HTTP ${status} from ${url}`;
     if (!RATE_LIMITED.includes(status)) return new Fault('unavailable', detail);
-    const askedSec = Number(headers.get('retry-after')) || DEFAULT_PAUSE_SEC;
-    const pauseMs = Math.min(askedSec, LONGEST_PAUSE_SEC) * 1000;
+    const asked = headers.get('retry-after') ?? '';
+    const askedSec = Number(asked) || (Date.parse(asked) - Date.now()) / 1000;
+    const pauseMs = Math.min(askedSec > 0 ? askedSec : DEFAULT_PAUSE_SEC, LONGEST_PAUSE_SEC) * 1000;
     this.pausedUntil.set(new URL(url).host, performance.now() + pauseMs);
     return new Fault('rate_limited', detail);
   }

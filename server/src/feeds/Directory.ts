@@ -2,6 +2,7 @@ import { LRUCache } from 'lru-cache';
 
 import { Fault } from '../Fault';
 import type { Section } from '../source';
+import { isPastExpiry } from '../symbols';
 import { MarketIndex, type IndexedMarket } from './MarketIndex';
 import { SharedFetch, type Context } from './SharedFetch';
 import { isRecent, MINUTE } from './timing';
@@ -15,7 +16,7 @@ const DOUBT_MS = 15 * MINUTE;
 /** Knows which markets a section lists, and when it does not know. */
 export class Directory {
   private readonly list: SharedFetch<MarketIndex>;
-  /** Symbols already checked against a new list, so that a dead alarm forces only one reload. */
+  /** Symbols already checked against a new list, so that nobody waits for a reload twice. */
   private readonly checked = new LRUCache<string, 'unlisted' | 'unpriced'>({ max: 1000 });
   private partialSince: number | undefined;
 
@@ -60,7 +61,11 @@ export class Directory {
   }
 
   private async findMissing(symbol: string): Promise<IndexedMarket | Fault | undefined> {
-    if (this.checked.get(symbol) === 'unlisted') return undefined;
+    if (this.checked.get(symbol) === 'unlisted') {
+      // A halt can end at any time, often with a jump in the price.
+      if (!isPastExpiry(symbol, this.context.now())) void this.refresh(RECHECK_MS);
+      return undefined;
+    }
     const index = await this.refresh(RECHECK_MS);
     if (index instanceof Fault) return index;
     const market = index.find(symbol);

@@ -1,8 +1,6 @@
 import { Fault } from '../Fault';
 import type { Market, MarketList } from '../source';
-import { folded, isInSegment, isSymbol, shapeOf, type Segment } from '../symbols';
-
-const DAY_MS = 24 * 60 * 60_000;
+import { folded, isInSegment, isPastExpiry, isSymbol, shapeOf, type Segment } from '../symbols';
 
 export interface IndexedMarket extends Market {
   expiresAt: number;
@@ -38,8 +36,7 @@ export class MarketIndex {
 
   /** Whether a symbol that is not here may be listed all the same. */
   mayLack(symbol: string, now: number): boolean {
-    const { expiryDay = Infinity } = shapeOf(symbol);
-    return now < expiryDay + DAY_MS && (this.list.mayLack?.(symbol) ?? false);
+    return !isPastExpiry(symbol, now) && (this.list.mayLack?.(symbol) ?? false);
   }
 
   /** Exchanges delist a few markets at a time. To lose most of a family is to have lost a reply. */

@@ -3,7 +3,7 @@ import type { Server } from 'node:http';
 import { DEADLINE_MS } from '../feeds/timing';
 
 /** Long enough for every request under way to get its answer. */
-export const LONGEST_DRAIN_MS = DEADLINE_MS + 1000;
+const LONGEST_DRAIN_MS = DEADLINE_MS + 1000;
 
 /**
  * Ends each connection once it has its answer. Node ends only those that are idle when the server

@@ -1,4 +1,4 @@
-import ccxt, { type Exchange } from 'ccxt';
+import ccxt, { type Exchange, type Ticker } from 'ccxt';
 
 import { Fault } from '../../Fault';
 import { Pacer } from '../../Pacer';
@@ -15,6 +15,13 @@ const LIST_YIELDS_MS = 5000;
 const LONGEST_QUEUE_MS = 60_000;
 
 const JSON_START = /^\s*[[{]/;
+
+/** ccxt works a missing last price out from the day's open or average, and that could ring. */
+function tickerAsTraded(this: Exchange, ...given: Parameters<Exchange['safeTicker']>): Ticker {
+  const ticker = ccxt.Exchange.prototype.safeTicker.apply(this, given);
+  if (!Number(this.safeString2(given[0], 'close', 'last'))) ticker.last = undefined;
+  return ticker;
+}
 
 export function ccxtSections(id: CcxtId, upstream: Upstream): Section[] {
   const quirks = QUIRKS[id] ?? {};
@@ -36,6 +43,7 @@ export function ccxtSections(id: CcxtId, upstream: Upstream): Section[] {
           rank: performance.now() + (listing ? LIST_YIELDS_MS : 0),
           patienceMs: LONGEST_QUEUE_MS,
         }),
+      safeTicker: tickerAsTraded,
       async fetchImplementation(url: string, outgoing: Outgoing) {
         requests += 1;
         const text = await upstream.read(url, outgoing);

@@ -131,6 +131,16 @@ export const QUIRKS: Partial<Record<CcxtId, Quirks>> = {
   // Its bulk call demands symbols, and loops over them.
   coinbaseinternational: PER_PAIR,
   coincheck: PER_PAIR,
+  // ccxt would throw on the whole reply for one row that the list of markets lacks.
+  coinmate: {
+    lists: {
+      all: {
+        market(this: Exchange, id: string): unknown {
+          return this.safeMarket(id);
+        },
+      },
+    },
+  },
   // Its bulk call throws, and BTC/USDT would get the price in AUD.
   coinspot: { ...PER_PAIR, hide: ({ quote }) => quote !== 'AUD' },
   // Its options have no mark price.
