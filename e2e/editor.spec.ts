@@ -150,7 +150,7 @@ test('an edit is forecast from the baseline that the alarm keeps', async ({ app 
   await app.simulate('+15 min');
   await app.feed(104);
   await app.openEditor();
-  await expect(app.text('From the baseline of 100 that is above 105 or below 95.')).toBeVisible();
+  await expect(app.text('From the baseline, 100, that is above 105 or below 95.')).toBeVisible();
   await app.field('Moves by more than').fill('3');
   await expect(app.text('already moved that far, so it will ring at once')).toBeVisible();
   await app.button('Save').click();
