@@ -1,4 +1,4 @@
-import ccxt, { type Exchange, type Ticker } from 'ccxt';
+import ccxt, { Exchange, type Ticker } from 'ccxt';
 
 import { Fault } from '../../Fault';
 import { Pacer } from '../../Pacer';
@@ -18,7 +18,7 @@ const JSON_START = /^\s*[[{]/;
 
 /** ccxt works a missing last price out from the day's open or average, and that could ring. */
 function tickerAsTraded(this: Exchange, ...given: Parameters<Exchange['safeTicker']>): Ticker {
-  const ticker = ccxt.Exchange.prototype.safeTicker.apply(this, given);
+  const ticker = Exchange.prototype.safeTicker.apply(this, given);
   if (!Number(this.safeString2(given[0], 'close', 'last'))) ticker.last = undefined;
   return ticker;
 }
