@@ -3,7 +3,7 @@ import { resolve } from 'node:path';
 
 import { z } from 'zod';
 
-import { readJsonFile } from '../virtual/command';
+import { readJsonFile, typedPath } from '../virtual/command';
 
 const recordingSchema = z.object({
   exchange: z.string(),
@@ -23,7 +23,7 @@ export type Route = Recording['routes'][number];
 
 /** One file, or every .json file in a folder, in order of name. */
 export async function readRecordings(given: string): Promise<Recording[]> {
-  const path = resolve(process.env.INIT_CWD ?? '.', given);
+  const path = typedPath(given);
   if ((await stat(path)).isFile()) return [await readJsonFile(path, recordingSchema)];
   const names = (await readdir(path)).filter((name) => name.endsWith('.json')).sort();
   if (names.length === 0) throw new Error(`${given} holds no .json recordings.`);

@@ -8,10 +8,12 @@ function explain(error: unknown): string {
   return error instanceof Error ? error.message : String(error);
 }
 
+/** npm runs scripts in the project's root, wherever it was called from. */
+export const typedPath = (path: string): string => resolve(process.env.INIT_CWD ?? '.', path);
+
 export async function readJsonFile<T>(file: string, schema: z.ZodType<T>): Promise<T> {
   try {
-    // npm runs scripts in the project's root, wherever it was called from.
-    const bytes = await readFile(resolve(process.env.INIT_CWD ?? '.', file));
+    const bytes = await readFile(typedPath(file));
     // The decoder drops a byte order mark.
     return schema.parse(JSON.parse(new TextDecoder().decode(bytes)));
   } catch (error) {
